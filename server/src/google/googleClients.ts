@@ -1,0 +1,49 @@
+import { drive, type drive_v3 } from '@googleapis/drive';
+import { forms, type forms_v1, type MethodOptions } from '@googleapis/forms';
+
+import type { GoogleEndpoints } from './googleEndpoints';
+
+export interface GoogleClients {
+  forms: forms_v1.Forms;
+  drive: drive_v3.Drive;
+}
+
+/**
+ * The returned clients share one deadline, which starts now. Their calls reject with `unauthorized`
+ * if the session has ended.
+ */
+export type GetGoogleClients = (sessionId: string) => GoogleClients;
+
+export interface AccessTokenSource {
+  getAccessToken(): Promise<string>;
+  invalidateAccessToken(): void;
+}
+
+type RequestAdapter = NonNullable<MethodOptions['adapter']>;
+
+/** Google applies nothing when it answers 401, so one replay with a new access token is safe. */
+function createAuthorizingAdapter(tokenSource: AccessTokenSource): RequestAdapter {
+  return async (options, sendRequest) => {
+    options.headers.set('Authorization', `Bearer ${await tokenSource.getAccessToken()}`);
+    const response = await sendRequest(options);
+    if (response.status !== 401) {
+      return response;
+    }
+    tokenSource.invalidateAccessToken();
+    options.headers.set('Authorization', `Bearer ${await tokenSource.getAccessToken()}`);
+    return sendRequest(options);
+  };
+}
+
+export function createGoogleClients(
+  endpoints: GoogleEndpoints,
+  tokenSource: AccessTokenSource,
+  deadline: AbortSignal,
+): GoogleClients {
+  // The app owns the backoff, so the libraries do not retry.
+  const options = { retry: false, signal: deadline, adapter: createAuthorizingAdapter(tokenSource) };
+  return {
+    forms: forms({ version: 'v1', rootUrl: endpoints.formsRootUrl, ...options }),
+    drive: drive({ version: 'v3', rootUrl: endpoints.driveRootUrl, ...options }),
+  };
+}
