@@ -1,0 +1,20 @@
+import type { Item, Question } from '../forms/types';
+
+/** Maps a question item's question, or each row of a grid. */
+export function mapQuestions(item: Item, mapQuestion: (question: Question) => Question): Item {
+  const { questionItem, questionGroupItem } = item;
+  if (questionItem) {
+    const question = mapQuestion(questionItem.question);
+    return { ...item, questionItem: { ...questionItem, question } };
+  }
+  if (questionGroupItem) {
+    const questions = questionGroupItem.questions.map(mapQuestion);
+    return { ...item, questionGroupItem: { ...questionGroupItem, questions } };
+  }
+  return item;
+}
+
+export function hasGrading({ questionItem, questionGroupItem }: Item): boolean {
+  const questions = questionItem ? [questionItem.question] : (questionGroupItem?.questions ?? []);
+  return questions.some((question) => question.grading !== undefined);
+}
