@@ -1,0 +1,15 @@
+import { registerRootComponent } from 'expo';
+import { maybeCompleteAuthSession } from 'expo-web-browser';
+import { createElement } from 'react';
+
+import { App } from '../App';
+import { createServicesLoader } from '../src/services/appServices';
+import { createPreviewServices, SIGN_IN_PATH } from './previewServices';
+
+if (window.location.pathname === SIGN_IN_PATH) {
+  // This is the sign-in popup: it hands its URL to the window that opened it.
+  maybeCompleteAuthSession();
+} else {
+  const loadServices = createServicesLoader(createPreviewServices());
+  registerRootComponent(() => createElement(App, { loadServices }));
+}

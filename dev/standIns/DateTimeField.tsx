@@ -1,0 +1,3 @@
+export function PreviewDateTimeField(): null {
+  return null;
+}

@@ -1,0 +1,51 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+
+import { SPACING } from '../config/layout';
+import { useServices } from '../context/ServicesContext';
+import { useAsyncAction } from '../hooks/useAsyncAction';
+import { useConnection } from '../hooks/useConnection';
+import { Banner } from './Banner';
+import { Button } from './Button';
+
+interface ConnectionBannerProps {
+  /** Says what being offline means on this screen. */
+  offlineMessage?: string;
+}
+
+/** Sits below a screen's header. Renders nothing while the server is reachable. */
+export function ConnectionBanner({ offlineMessage }: ConnectionBannerProps): ReactElement | null {
+  const { t } = useTranslation();
+  const { session } = useServices();
+  const { isOnline, isSessionExpired } = useConnection();
+  const [reconnect, isReconnecting] = useAsyncAction(session.signIn);
+
+  if (!isOnline) {
+    const message = offlineMessage ?? t('common.offline');
+    return <Banner icon="cloud-offline-outline" message={message} style={styles.banner} />;
+  }
+  if (isSessionExpired) {
+    return (
+      <Banner
+        icon="key-outline"
+        message={t('common.sessionExpired')}
+        style={styles.banner}
+        action={
+          <Button
+            variant="text"
+            size="medium"
+            label={t('common.reconnect')}
+            isBusy={isReconnecting}
+            onPress={reconnect}
+          />
+        }
+      />
+    );
+  }
+  return null;
+}
+
+const styles = StyleSheet.create({
+  banner: { marginHorizontal: SPACING.lg, marginBottom: SPACING.md },
+});

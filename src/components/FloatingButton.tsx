@@ -1,0 +1,57 @@
+import { useFocusEffect } from '@react-navigation/native';
+import { type ReactElement, useCallback } from 'react';
+
+import { RADIUS, SHADOW, SIZE, SPACING } from '../config/layout';
+import { useOverlays } from '../context/OverlayContext';
+import { createStylesHook } from '../context/ThemeContext';
+import { Icon } from './Icon';
+import { Text } from './Text';
+import { Touchable } from './Touchable';
+
+interface FloatingButtonProps {
+  label: string;
+  /** `compact` shows only the plus sign. */
+  variant: 'compact' | 'extended';
+  onPress: () => void;
+}
+
+export function FloatingButton({ label, variant, onPress }: FloatingButtonProps): ReactElement {
+  const styles = useStyles();
+  const { store } = useOverlays();
+
+  useFocusEffect(
+    useCallback(() => {
+      store.setState({ floatingButton: variant });
+      return () => store.setState({ floatingButton: null });
+    }, [store, variant]),
+  );
+
+  return (
+    <Touchable aria-label={label} onPress={() => onPress()} style={styles.button}>
+      <Icon name="add" size={variant === 'compact' ? 28 : 24} color="onPrimary" />
+      {variant === 'extended' && (
+        <Text variant="cardTitle" color="onPrimary" style={styles.label}>
+          {label}
+        </Text>
+      )}
+    </Touchable>
+  );
+}
+
+const useStyles = createStylesHook((colors) => ({
+  button: {
+    position: 'absolute',
+    right: SPACING.lg,
+    bottom: SPACING.lg,
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'center',
+    minWidth: SIZE.floatingButton,
+    minHeight: SIZE.floatingButton,
+    paddingHorizontal: SPACING.md,
+    borderRadius: RADIUS.card,
+    backgroundColor: colors.primary,
+    boxShadow: SHADOW.floatingButton,
+  },
+  label: { paddingHorizontal: SPACING.sm },
+}));

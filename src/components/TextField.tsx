@@ -1,0 +1,93 @@
+import { type ReactElement, type ReactNode, type Ref, useState } from 'react';
+import { type StyleProp, TextInput, type TextInputProps, View, type ViewStyle } from 'react-native';
+
+import { RADIUS, SIZE, SPACING } from '../config/layout';
+import { MAX_FONT_SCALE, TYPOGRAPHY } from '../config/typography';
+import { createStylesHook, useColors, useThemeScheme } from '../context/ThemeContext';
+import { FieldError } from './FieldError';
+
+export interface TextFieldProps extends TextInputProps {
+  /** The accessibility label, and the placeholder unless one is given. */
+  label: string;
+  errorMessage?: string;
+  leading?: ReactNode;
+  trailing?: ReactNode;
+  containerStyle?: StyleProp<ViewStyle>;
+  ref?: Ref<TextInput>;
+}
+
+export function TextField({
+  label,
+  errorMessage,
+  leading,
+  trailing,
+  containerStyle,
+  style,
+  onFocus,
+  onBlur,
+  ...inputProps
+}: TextFieldProps): ReactElement {
+  const styles = useStyles();
+  const colors = useColors();
+  const scheme = useThemeScheme();
+  const [isFocused, setIsFocused] = useState(false);
+  const hasError = errorMessage !== undefined;
+
+  return (
+    <View style={[styles.container, containerStyle]}>
+      <View style={[styles.frame, isFocused && styles.focused, hasError && styles.invalid]}>
+        {leading}
+        <TextInput
+          aria-label={label}
+          placeholder={label}
+          placeholderTextColor={colors.textSecondary}
+          cursorColor={colors.primary}
+          keyboardAppearance={scheme}
+          maxFontSizeMultiplier={MAX_FONT_SCALE}
+          onFocus={(event) => {
+            setIsFocused(true);
+            onFocus?.(event);
+          }}
+          onBlur={(event) => {
+            setIsFocused(false);
+            onBlur?.(event);
+          }}
+          style={[styles.input, inputProps.multiline && styles.multilineInput, style]}
+          {...inputProps}
+        />
+        {trailing}
+      </View>
+      {hasError && <FieldError message={errorMessage} />}
+    </View>
+  );
+}
+
+const BORDER_WIDTH = 1;
+
+const useStyles = createStylesHook((colors) => ({
+  container: { gap: SPACING.sm },
+  frame: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    borderWidth: BORDER_WIDTH,
+    borderColor: colors.border,
+    borderRadius: RADIUS.field,
+    backgroundColor: colors.surface,
+  },
+  focused: { borderColor: colors.primary },
+  invalid: { borderColor: colors.danger },
+  input: {
+    flex: 1,
+    minWidth: 0,
+    minHeight: SIZE.field - 2 * BORDER_WIDTH,
+    paddingHorizontal: 14,
+    paddingVertical: SPACING.md,
+    fontFamily: TYPOGRAPHY.body.fontFamily,
+    fontSize: TYPOGRAPHY.body.fontSize,
+    color: colors.text,
+    // The frame shows the focus.
+    outlineStyle: 'solid',
+    outlineWidth: 0,
+  },
+  multilineInput: { textAlignVertical: 'top' },
+}));

@@ -1,0 +1,3 @@
+export function FormMenu(_props: object): null {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function LiveCards(_props: object): null {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function SyncButton(_props: object): null {
+  return null;
+}

@@ -1,0 +1,84 @@
+import { createContext, type ReactElement, type ReactNode, useState } from 'react';
+import { createStore, type StoreApi } from 'zustand';
+
+import { getErrorMessage } from '../i18n/getErrorMessage';
+import { useRequiredContext } from './useRequiredContext';
+
+export interface SnackbarRequest {
+  message: string;
+  action?: { label: string; onPress: () => void };
+  /** Called when the snackbar times out or is replaced, and not when `action` is pressed. */
+  onDismiss?: () => void;
+}
+
+export interface ConfirmationRequest {
+  title: string;
+  message: string;
+  confirmLabel: string;
+  cancelLabel?: string;
+  isDestructive?: boolean;
+}
+
+export interface OverlayState {
+  snackbar: SnackbarRequest | null;
+  confirmation: (ConfirmationRequest & { onAnswer: (isConfirmed: boolean) => void }) | null;
+  /** Mounted `OverlayHost`s, bottom to top. */
+  hostIds: string[];
+  /** The floating button on the focused screen, which the snackbar must not cover. */
+  floatingButton: 'compact' | 'extended' | null;
+}
+
+export interface Overlays {
+  store: StoreApi<OverlayState>;
+  showSnackbar(request: SnackbarRequest): void;
+  dismissSnackbar(): void;
+  /** Shows a snackbar that describes `error` in the user's words. */
+  showError(error: unknown): void;
+  requestConfirmation(request: ConfirmationRequest): Promise<boolean>;
+}
+
+const OverlayContext = createContext<Overlays | null>(null);
+
+export function OverlayProvider({ children }: { children: ReactNode }): ReactElement {
+  const [overlays] = useState(createOverlays);
+  return <OverlayContext value={overlays}>{children}</OverlayContext>;
+}
+
+/** The returned object and its functions never change identity. */
+export function useOverlays(): Overlays {
+  return useRequiredContext(OverlayContext, 'OverlayContext');
+}
+
+function createOverlays(): Overlays {
+  const store = createStore<OverlayState>(() => ({
+    snackbar: null,
+    confirmation: null,
+    hostIds: [],
+    floatingButton: null,
+  }));
+
+  function replaceSnackbar(snackbar: SnackbarRequest | null): void {
+    const previousSnackbar = store.getState().snackbar;
+    store.setState({ snackbar });
+    previousSnackbar?.onDismiss?.();
+  }
+
+  function requestConfirmation(request: ConfirmationRequest): Promise<boolean> {
+    store.getState().confirmation?.onAnswer(false);
+    return new Promise((resolve) => {
+      function handleAnswer(isConfirmed: boolean): void {
+        store.setState({ confirmation: null });
+        resolve(isConfirmed);
+      }
+      store.setState({ confirmation: { ...request, onAnswer: handleAnswer } });
+    });
+  }
+
+  return {
+    store,
+    showSnackbar: replaceSnackbar,
+    dismissSnackbar: () => replaceSnackbar(null),
+    showError: (error) => replaceSnackbar({ message: getErrorMessage(error) }),
+    requestConfirmation,
+  };
+}

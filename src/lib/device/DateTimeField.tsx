@@ -1,0 +1,4 @@
+export interface DateTimeFieldProps {}
+export function DateTimeField(_props: DateTimeFieldProps): null {
+  return null;
+}

@@ -1,0 +1,4 @@
+export interface AlertDevice {}
+export function createAlertDevice(): AlertDevice {
+  return {};
+}

@@ -1,0 +1,1 @@
+export function defineBackgroundPoll(_pollCounts: () => Promise<void>): void {}

@@ -1,0 +1,2 @@
+export interface PhotoLibrary {}
+export const photoLibrary: PhotoLibrary = {};

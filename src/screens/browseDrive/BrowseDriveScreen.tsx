@@ -1,0 +1,3 @@
+export function BrowseDriveScreen(_props: object): null {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function PresentScreen(_props: object): null {
+  return null;
+}

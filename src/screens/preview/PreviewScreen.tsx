@@ -1,0 +1,3 @@
+export function PreviewScreen(_props: object): null {
+  return null;
+}

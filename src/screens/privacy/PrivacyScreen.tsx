@@ -1,0 +1,3 @@
+export function PrivacyScreen(_props: object): null {
+  return null;
+}

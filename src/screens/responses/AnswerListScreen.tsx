@@ -1,0 +1,3 @@
+export function AnswerListScreen(_props: object): null {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function ResponsesScreen(_props: object): null {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function SettingsScreen(_props: object): null {
+  return null;
+}

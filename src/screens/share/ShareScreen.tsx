@@ -1,0 +1,3 @@
+export function ShareScreen(_props: object): null {
+  return null;
+}
