@@ -13,6 +13,7 @@ import { createFormsRoutes } from './forms/formsRoutes';
 import { createGoogleState, type GoogleState } from './googleState';
 import { createImageRoutes } from './images/imageRoutes';
 import { createOAuthRoutes, OAUTH_PATHS } from './oauth/oauthRoutes';
+import { createResponderRoutes } from './responder/responderRoutes';
 import { addDemoAccounts } from './samples/demoAccounts';
 
 export interface FakeGoogleOptions {
@@ -54,6 +55,7 @@ function createGoogleApp(state: GoogleState): Hono {
     .route('/', createImageRoutes(state))
     .route('/v1/forms', createFormsRoutes(state))
     .route('/drive/v3', createDriveRoutes(state))
+    .route('/forms/d', createResponderRoutes(state))
     .route('/control', createControlRoutes(state))
     .onError(buildErrorResponse);
 }

@@ -48,6 +48,8 @@ const STYLES = `
     background: none; color: inherit; text-align: left;
   }
   .actions { display: flex; flex-direction: row-reverse; gap: 8px; margin-top: 16px; }
+  .other { white-space: nowrap; }
+  .scale-labels { display: flex; justify-content: space-between; }
   .error { color: var(--error); }
 `;
 
