@@ -1,3 +1,4 @@
+import { isQuizForm } from '../forms/questions';
 import type { Form, Item } from '../forms/types';
 import { isSameValue } from './fieldChanges';
 import type { EditableInfo, EditableSettings } from './types';
@@ -10,10 +11,10 @@ export function getEditableInfo({ info }: Form): EditableInfo {
   return { title: info.title ?? '', description: info.description ?? '' };
 }
 
-export function getEditableSettings({ settings }: Form): EditableSettings {
+export function getEditableSettings(form: Form): EditableSettings {
   return {
-    isQuiz: settings?.quizSettings?.isQuiz ?? false,
-    emailCollectionType: settings?.emailCollectionType ?? 'DO_NOT_COLLECT',
+    isQuiz: isQuizForm(form),
+    emailCollectionType: form.settings?.emailCollectionType ?? 'DO_NOT_COLLECT',
   };
 }
 

@@ -1,7 +1,8 @@
 import type { components } from '../../generated/api';
+import { isQuizForm } from '../forms/questions';
 import type { Form } from '../forms/types';
 import { applyOps } from './applyOps';
-import { createEmptyForm, getEditableInfo, getEditableSettings } from './formContent';
+import { createEmptyForm, getEditableInfo } from './formContent';
 import type { PendingOp } from './types';
 
 export type PublishState = components['schemas']['PublishState'];
@@ -99,7 +100,7 @@ export function summarizeRecord(record: FormRecord, displayedForm: Form): FormSu
     localId: record.localId,
     formId: record.formId,
     title: getEditableInfo(displayedForm).title || (record.fileName ?? ''),
-    isQuiz: getEditableSettings(displayedForm).isQuiz,
+    isQuiz: isQuizForm(displayedForm),
     canEdit: record.canEdit,
     syncState: getSyncState(record),
     pendingOpCount: record.pendingOps.length,

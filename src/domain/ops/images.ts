@@ -27,7 +27,7 @@ export function isImageOverwrite(op: Op): boolean {
   return false;
 }
 
-export function containsImage(value: unknown): boolean {
+function containsImage(value: unknown): boolean {
   if (isRecord(value)) {
     return 'image' in value || Object.values(value).some(containsImage);
   }

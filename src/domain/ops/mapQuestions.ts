@@ -1,3 +1,4 @@
+import { getQuestions } from '../forms/questions';
 import type { Item, Question } from '../forms/types';
 
 /** Maps a question item's question, or each row of a grid. */
@@ -14,7 +15,6 @@ export function mapQuestions(item: Item, mapQuestion: (question: Question) => Qu
   return item;
 }
 
-export function hasGrading({ questionItem, questionGroupItem }: Item): boolean {
-  const questions = questionItem ? [questionItem.question] : (questionGroupItem?.questions ?? []);
-  return questions.some((question) => question.grading !== undefined);
+export function hasGrading(item: Item): boolean {
+  return getQuestions(item).some((question) => question.grading !== undefined);
 }

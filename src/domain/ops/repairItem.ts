@@ -1,7 +1,8 @@
 import { omit, partition } from 'es-toolkit';
 
+import { isQuizForm } from '../forms/questions';
 import type { ChoiceOption, ChoiceQuestion, Form, Grading, Item, Question } from '../forms/types';
-import { findItem, getEditableSettings } from './formContent';
+import { findItem } from './formContent';
 import { mapQuestions } from './mapQuestions';
 
 /** Makes an item's options, branches and grading agree with each other and with `form`. */
@@ -10,7 +11,7 @@ export function repairItem(item: Item, form: Form): Item {
     const question: Question = choiceQuestion
       ? { ...otherFields, choiceQuestion: repairChoices(choiceQuestion, form) }
       : otherFields;
-    return grading && getEditableSettings(form).isQuiz
+    return grading && isQuizForm(form)
       ? { ...question, grading: repairGrading(grading, question) }
       : question;
   });

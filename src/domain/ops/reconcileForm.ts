@@ -1,0 +1,45 @@
+import type { Form } from '../forms/types';
+import { acknowledgeBatch, replaceBaseForm, splitQueue } from './acknowledgeBatch';
+import { findItem, hasSameContent } from './formContent';
+import { applyPendingOps, type FormRecord } from './formRecord';
+import { isImageOverwrite } from './images';
+import type { PendingOp } from './types';
+
+/** Decides what a fetched form means for the queue. A conflict sets `remoteForm`. */
+export function reconcileForm(record: FormRecord, fetchedForm: Form): FormRecord {
+  if (mayOverwriteSwappedImage(record.pendingOps, record.baseForm, fetchedForm)) {
+    return { ...record, remoteForm: fetchedForm };
+  }
+  if (hasSameContent(record.baseForm, fetchedForm)) {
+    return { ...record, baseForm: fetchedForm, remoteForm: null };
+  }
+  const committedBatch = findCommittedBatch(record, fetchedForm);
+  if (committedBatch) {
+    return acknowledgeBatch(record, committedBatch, fetchedForm);
+  }
+  if (record.pendingOps.length === 0) {
+    return replaceBaseForm(record, fetchedForm, []);
+  }
+  return { ...record, remoteForm: fetchedForm };
+}
+
+function findCommittedBatch(record: FormRecord, fetchedForm: Form): readonly string[] | undefined {
+  return record.unconfirmedBatches.find((opIds) => {
+    const { batchOps } = splitQueue(record, opIds);
+    return hasSameContent(applyPendingOps(record.baseForm, batchOps), fetchedForm);
+  });
+}
+
+/** Content comparison cannot see that a picture was swapped, so only the revision rules it out. */
+export function mayOverwriteSwappedImage(
+  pendingOps: readonly PendingOp[],
+  knownForm: Form,
+  fetchedForm: Form,
+): boolean {
+  return (
+    fetchedForm.revisionId !== knownForm.revisionId &&
+    pendingOps.some(
+      ({ op }) => 'itemId' in op && isImageOverwrite(op) && findItem(fetchedForm, op.itemId),
+    )
+  );
+}

@@ -1,0 +1,72 @@
+import { once } from 'es-toolkit';
+
+import { ApiError } from '../../lib/api/ApiError';
+import { getErrorCode } from '../../lib/getErrorCode';
+import { fetchAndReconcile, fetchFormIfModified, readDriveFile } from './fetchForm';
+import type { FormSession } from './FormSession';
+import { isAccessErrorCode } from './syncErrors';
+
+/** Always fetches, because Drive's `modifiedTime` can lag and image URLs expire. */
+export function refreshForm(session: FormSession): Promise<void> {
+  return runRefresh(session, async (formId) =>
+    fetchAndReconcile(session, formId, await readDriveFile(session, formId)),
+  );
+}
+
+export function refreshFormIfModified(session: FormSession): Promise<void> {
+  return runRefresh(session, (formId) => fetchFormIfModified(session, formId));
+}
+
+/** The returned function releases the hold, and calls `onRefreshDue` if one was deferred. */
+export function holdRefreshes(session: FormSession, onRefreshDue: () => void): () => void {
+  session.refreshHoldCount += 1;
+  return once(() => {
+    session.refreshHoldCount -= 1;
+    if (session.refreshHoldCount === 0 && session.isRefreshDeferred) {
+      session.isRefreshDeferred = false;
+      onRefreshDue();
+    }
+  });
+}
+
+function runRefresh(
+  session: FormSession,
+  fetchForm: (formId: string) => Promise<void>,
+): Promise<void> {
+  return session.lock.runExclusive(async () => {
+    const { formId } = session.record;
+    if (formId === null) {
+      return;
+    }
+    if (session.refreshHoldCount > 0) {
+      session.isRefreshDeferred = true;
+      return;
+    }
+    try {
+      assertReachable(session);
+      session.setStatus({ loadErrorCode: null });
+      await fetchForm(formId);
+    } catch (error) {
+      await storeFetchFailure(session, error);
+      throw error;
+    }
+  });
+}
+
+export async function storeFetchFailure(session: FormSession, error: unknown): Promise<void> {
+  const errorCode = getErrorCode(error);
+  session.setStatus({ loadErrorCode: errorCode });
+  if (isAccessErrorCode(errorCode)) {
+    await session.updateRecord({ errorCode });
+  }
+}
+
+function assertReachable({ dependencies }: FormSession): void {
+  const { isOnline, isSessionExpired } = dependencies.connectionStore.getState();
+  if (!isOnline) {
+    throw new ApiError('network_unreachable', 'the device is offline');
+  }
+  if (isSessionExpired) {
+    throw new ApiError('unauthorized', 'the session is expired');
+  }
+}
