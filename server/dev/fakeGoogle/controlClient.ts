@@ -186,6 +186,7 @@ export class ControlClient {
     if (!response.ok) {
       throw new Error(`Control command ${command} failed: ${await response.text()}`);
     }
+    // Validating the result would need the schemas as a runtime import.
     const { result } = (await response.json()) as { result: Result };
     return result;
   }

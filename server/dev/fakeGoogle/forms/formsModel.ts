@@ -1,12 +1,22 @@
 import { assertArgument, GoogleApiError, parsePayload } from '../googleApiError';
 import { deleteDefaultFields } from '../json';
-import { createSeededRandom, formatHexId, generateOpaqueId, hashText } from '../seededRandom';
-import type { Random } from '../seededRandom';
+import {
+  createSeededRandom,
+  formatHexId,
+  generateOpaqueId,
+  hashText,
+  type Random,
+} from '../seededRandom';
 import { applyBatch } from './applyBatch';
 import { assignIds } from './assignIds';
 import { listImages } from './formQueries';
-import { formSchema } from './formSchemas';
-import type { Form, FormContent, Info, PublishSettings } from './formSchemas';
+import {
+  formSchema,
+  type Form,
+  type FormContent,
+  type Info,
+  type PublishSettings,
+} from './formSchemas';
 import { importImages, type ResolveImageId } from './itemImages';
 import { buildPublishSettings, parsePublishSettings } from './publishSettings';
 import { batchUpdateBodySchema, type BatchUpdateResponse } from './requestSchemas';

@@ -5,8 +5,12 @@ import type { GoogleState } from '../googleState';
 import { assertOAuthRule } from './oauthError';
 import { SCOPES } from './scopes';
 import { signJwt } from './signingKey';
-import { ACCESS_TOKEN_LIFETIME_SECONDS, issueAccessToken, issueRefreshToken } from './tokens';
-import type { Grant } from './tokens';
+import {
+  ACCESS_TOKEN_LIFETIME_SECONDS,
+  issueAccessToken,
+  issueRefreshToken,
+  type Grant,
+} from './tokens';
 
 const CODE_VERIFIER_PATTERN = /^[\w.~-]{43,128}$/;
 

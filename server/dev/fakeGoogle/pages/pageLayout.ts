@@ -39,8 +39,8 @@ const STYLES = `
     color: var(--on-accent); font-weight: 500; cursor: pointer;
   }
   button:active { opacity: 0.7; }
-  table { width: 100%; font-size: 14px; overflow-wrap: normal; }
-  th, td { height: 44px; padding: 0 4px; font-weight: 400; text-align: center; }
+  table { width: 100%; border-spacing: 0; font-size: 14px; overflow-wrap: normal; }
+  th, td { height: 44px; padding: 0 2px; font-weight: 400; text-align: center; }
   th[scope='row'] { text-align: left; }
   .secondary { background: none; color: var(--accent); }
   .account {
