@@ -1,7 +1,12 @@
 import { createRoute, z } from '@hono/zod-openapi';
 
 import { titleSchema } from '../forms/schemas/formSchemas';
-import { defineJsonBody, defineJsonResponse, errorResponses, formParamsSchema } from '../http/routeContract';
+import {
+  defineJsonBody,
+  defineJsonResponse,
+  errorResponses,
+  formParamsSchema,
+} from '../http/routeContract';
 import { driveFilePageSchema, driveFileQuerySchema, driveFileSchema } from './driveSchemas';
 
 const fileNameBody = defineJsonBody(z.object({ name: titleSchema }));

@@ -1,6 +1,11 @@
 import { createRoute } from '@hono/zod-openapi';
 
-import { defineJsonBody, defineJsonResponse, errorResponses, formParamsSchema } from '../http/routeContract';
+import {
+  defineJsonBody,
+  defineJsonResponse,
+  errorResponses,
+  formParamsSchema,
+} from '../http/routeContract';
 import { batchResultSchema, batchUpdateSchema } from './schemas/batchSchemas';
 import { createFormRequestSchema, formSchema, publishStateSchema } from './schemas/formSchemas';
 

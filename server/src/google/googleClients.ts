@@ -6,6 +6,7 @@ import type { GoogleEndpoints } from './googleEndpoints';
 export interface GoogleClients {
   forms: forms_v1.Forms;
   drive: drive_v3.Drive;
+  deadline: AbortSignal;
 }
 
 /**
@@ -16,7 +17,7 @@ export type GetGoogleClients = (sessionId: string) => GoogleClients;
 
 export interface AccessTokenSource {
   getAccessToken(): Promise<string>;
-  invalidateAccessToken(): void;
+  refreshAccessToken(): Promise<string>;
 }
 
 type RequestAdapter = NonNullable<MethodOptions['adapter']>;
@@ -29,8 +30,7 @@ function createAuthorizingAdapter(tokenSource: AccessTokenSource): RequestAdapte
     if (response.status !== 401) {
       return response;
     }
-    tokenSource.invalidateAccessToken();
-    options.headers.set('Authorization', `Bearer ${await tokenSource.getAccessToken()}`);
+    options.headers.set('Authorization', `Bearer ${await tokenSource.refreshAccessToken()}`);
     return sendRequest(options);
   };
 }
@@ -41,9 +41,14 @@ export function createGoogleClients(
   deadline: AbortSignal,
 ): GoogleClients {
   // The app owns the backoff, so the libraries do not retry.
-  const options = { retry: false, signal: deadline, adapter: createAuthorizingAdapter(tokenSource) };
+  const options = {
+    retry: false,
+    signal: deadline,
+    adapter: createAuthorizingAdapter(tokenSource),
+  };
   return {
     forms: forms({ version: 'v1', rootUrl: endpoints.formsRootUrl, ...options }),
     drive: drive({ version: 'v3', rootUrl: endpoints.driveRootUrl, ...options }),
+    deadline,
   };
 }

@@ -1,3 +1,4 @@
+import type { HttpBindings } from '@hono/node-server';
 import { OpenAPIHono, type z } from '@hono/zod-openapi';
 import type { Env } from 'hono';
 
@@ -11,6 +12,11 @@ export interface AuthenticatedEnv {
     /** All calls through these clients share the request's deadline. */
     google: GoogleClients;
   };
+}
+
+export interface AppEnv {
+  Bindings: HttpBindings;
+  Variables: Partial<AuthenticatedEnv['Variables']>;
 }
 
 export type PublicRouter = OpenAPIHono;

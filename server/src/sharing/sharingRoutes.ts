@@ -1,6 +1,12 @@
 import { createRoute, z } from '@hono/zod-openapi';
 
-import { defineJsonBody, defineJsonResponse, errorResponses, formParamsSchema, googleIdSchema } from '../http/routeContract';
+import {
+  defineJsonBody,
+  defineJsonResponse,
+  errorResponses,
+  formParamsSchema,
+  googleIdSchema,
+} from '../http/routeContract';
 import { editorSchema, sharingSchema } from './sharingSchemas';
 
 const sharingResponse = defineJsonResponse(sharingSchema, 'Who can respond and who can edit.');
