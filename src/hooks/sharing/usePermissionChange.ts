@@ -1,0 +1,36 @@
+import { useTranslation } from 'react-i18next';
+
+import { useFormLocalId } from '../../context/FormContext';
+import { hasErrorCode } from '../../lib/api/ApiError';
+import { useFormState } from '../forms/useFormState';
+import { useDisabledReason } from './useDisabledReason';
+import { useFileAccessRequest } from './useFileAccessRequest';
+import { useSharing } from './useSharing';
+
+interface PermissionChange {
+  /** Mutations with this scope run one at a time, as Drive requires for a file's permissions. */
+  scope: { id: string };
+  disabledReason: string | undefined;
+  /** Opens Google's picker if the app may not change this file yet. `false` means declined. */
+  ensureFileAccess(): Promise<boolean>;
+}
+
+/** What every change to the open form's Drive permissions needs. */
+export function usePermissionChange(): PermissionChange {
+  const { t } = useTranslation();
+  const localId = useFormLocalId();
+  const formId = useFormState((state) => state.formId);
+  const title = useFormState((state) => state.form.info.title);
+  const { data: sharing, error } = useSharing();
+  const requestFileAccess = useFileAccessRequest();
+  const needsFileAccess =
+    sharing?.isAppAuthorized === false || hasErrorCode(error, 'file_access_required');
+  const lockedReason = sharing?.canShare === false ? t('share.sharingLocked') : undefined;
+
+  return {
+    scope: { id: `permissions:${localId}` },
+    disabledReason: useDisabledReason() ?? lockedReason,
+    ensureFileAccess: async () =>
+      formId !== null && (!needsFileAccess || requestFileAccess({ localId, formId, title })),
+  };
+}
