@@ -10,11 +10,11 @@ import {
   type PublicRouter,
 } from '../http/createRouter';
 import type { CountConfig } from './countConfig';
-import { createCountRouter } from './countHandlers';
+import { createCountRouter } from './countRouter';
 import { createCountServices } from './countServices';
 import { createFormsGateway } from './formsGateway';
 import { createTimerClock } from './timerClock';
-import { createNotificationRouter } from './watches/notificationHandlers';
+import { createNotificationRouter } from './watches/notificationRouter';
 
 interface CountModuleDependencies {
   clock: Clock;

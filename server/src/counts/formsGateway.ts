@@ -4,6 +4,7 @@ import { z } from '@hono/zod-openapi';
 import type { GetGoogleClients } from '../google/googleClients';
 import { callGoogle } from '../google/googleErrors';
 import type { SessionForm } from './formKey';
+import { requestResponseList } from './requestResponseList';
 
 const timestampSchema = z.iso.datetime({ offset: true }).transform((value) => Date.parse(value));
 
@@ -43,7 +44,7 @@ export function createFormsGateway(getGoogleClients: GetGoogleClients): FormsGat
   return {
     async listResponseTimes({ sessionId, formId }, pageToken) {
       const params = { formId, pageToken, fields: RESPONSE_TIME_FIELDS };
-      const page = await callGoogle(getResource(sessionId).responses.list(params));
+      const page = await requestResponseList(getGoogleClients(sessionId), params);
       return responseTimesPageSchema.parse(page);
     },
 

@@ -1,8 +1,8 @@
 import type { GoogleClients } from '../google/googleClients';
-import { callGoogle } from '../google/googleErrors';
 import { type ResponsePage, responsePageSchema, type ResponseQuery } from './countSchemas';
+import { requestResponseList } from './requestResponseList';
 
-// About 2 MB at 30 questions. Google's default of 5,000 would exceed the app's request timeout.
+// A page of 5,000, Google's default, can take longer to download than the app's request timeout.
 const PAGE_SIZE = 500;
 
 export async function listResponsePage(
@@ -11,11 +11,7 @@ export async function listResponsePage(
   { pageToken, submittedSince }: ResponseQuery,
 ): Promise<ResponsePage> {
   const filter = submittedSince && `timestamp >= ${submittedSince}`;
-  const request = google.forms.forms.responses.list({
-    formId,
-    pageToken,
-    filter,
-    pageSize: PAGE_SIZE,
-  });
-  return responsePageSchema.parse({ responses: [], ...(await callGoogle(request)) });
+  const params = { formId, pageToken, filter, pageSize: PAGE_SIZE };
+  const page = await requestResponseList(google, params);
+  return responsePageSchema.parse({ responses: [], ...page });
 }

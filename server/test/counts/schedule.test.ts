@@ -144,6 +144,16 @@ describe('check schedule beyond the budget', () => {
     expect(getPeakCallsPerMinute(simulation.listCheckTimes())).toBeLessThanOrEqual(180);
   });
 
+  it('cancels queued live checks when polls stop naming their forms', async () => {
+    const simulation = new CountSimulation({ budgetLimits });
+    const startTime = simulation.clock.now();
+
+    await simulation.pollCounts(simulation.createDevice(), buildFormIds(50));
+    await simulation.clock.advanceTime(5 * MINUTE_MS);
+
+    expect(Math.max(...simulation.listCheckTimes()) - startTime).toBeLessThan(15 * SECOND_MS);
+  });
+
   it('checks each alert-only form once before any twice', async () => {
     const simulation = new CountSimulation({ budgetLimits });
     seedAlertForms(simulation, [1, 9, 30, 50, 50, 60]);

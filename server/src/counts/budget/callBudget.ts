@@ -1,5 +1,6 @@
 import { ApiError, hasErrorCode } from '../../http/apiError';
 import type { CancelTimer, TimerClock } from '../timerClock';
+import { CallQueue } from './callQueue';
 import { CALL_PRIORITIES, type CallPriority, Quota, QUOTA_WINDOW_MS } from './quota';
 
 export interface BudgetLimits {
@@ -25,16 +26,16 @@ const MAX_PROJECT_BACKOFF_MS = 2_000;
 
 /**
  * Keeps responses.list calls within the project's quota and each user's. Calls start in priority
- * order, and in arrival order within a priority. A call passes an earlier one only if that one's
- * user has no quota left.
+ * order, and in arrival order within a priority. A call whose user has no quota left does not
+ * block later calls, and a priority that was skipped nine times in a row gets the next call.
  */
 export class CallBudget {
   private readonly projectQuota: Quota;
   private readonly userQuotas = new Map<string, Quota>();
-  private readonly queues: Record<CallPriority, Set<QueuedCall>> = {
-    interactive: new Set(),
-    live: new Set(),
-    alert: new Set(),
+  private readonly queues: Record<CallPriority, CallQueue<QueuedCall>> = {
+    interactive: new CallQueue(),
+    live: new CallQueue(),
+    alert: new CallQueue(),
   };
   private cancelDispatchTimer: CancelTimer | undefined;
   private nextPruneAt = 0;
@@ -71,7 +72,7 @@ export class CallBudget {
     await new Promise<void>((resolve, reject) => {
       const call = { ...request, grant: resolve };
       const cancelCall = (message: string): void => {
-        if (queue.delete(call)) {
+        if (queue.deleteCall(call)) {
           reject(new ApiError('rate_limited', message));
         }
       };
@@ -83,7 +84,7 @@ export class CallBudget {
           cancelCall(`no responses.list budget within ${INTERACTIVE_WAIT_TIMEOUT_MS} ms`);
         }, INTERACTIVE_WAIT_TIMEOUT_MS);
       }
-      queue.add(call);
+      queue.addCall(call);
       this.dispatchCalls();
     }).finally(() => cancelTimeout?.());
   }
@@ -91,7 +92,7 @@ export class CallBudget {
   private dispatchCalls(): void {
     const now = this.clock.now();
     for (let call = this.selectCall(now); call !== undefined; call = this.selectCall(now)) {
-      this.queues[call.priority].delete(call);
+      this.queues[call.priority].deleteCall(call);
       for (const quota of this.getQuotas(call.userSub)) {
         quota.recordCall(call.priority, now);
       }
@@ -131,7 +132,7 @@ export class CallBudget {
     const earliestStartAt = Math.max(now, this.projectQuota.getAvailableAt(priority));
     let nextCall: QueuedCall | undefined;
     let nextStartAt = Infinity;
-    for (const call of this.queues[priority]) {
+    for (const call of this.queues[priority].iterateHeads()) {
       const startAt = this.getAvailableAt(call);
       if (startAt <= earliestStartAt) {
         return call;

@@ -7,7 +7,7 @@ import type { RegistrationStore } from '../registrations/registrationStore';
 import { buildSnapshot } from './countSnapshot';
 import { interleaveByUser } from './interleaveByUser';
 import type { ListResponses, ResponseListing } from './responseLister';
-import { ALERT_INTERVAL_MS, TrackedForm } from './trackedForm';
+import { ALERT_INTERVAL_MS, LIVE_LEASE_MS, TrackedForm } from './trackedForm';
 
 interface SchedulerDependencies {
   clock: TimerClock;
@@ -61,11 +61,15 @@ export class CheckScheduler {
 
   /** Keeps the form on the live schedule. Checks it at once if it just became live. */
   async markFormLive(sessionForm: SessionForm): Promise<void> {
+    const { clock, logger } = this.dependencies;
     const { sessionId } = sessionForm;
-    const now = this.dependencies.clock.now();
+    const now = clock.now();
     const form = this.trackForm(sessionForm);
     const wasLive = form.listLiveSessionIds(now).includes(sessionId);
     form.renewLiveLease(sessionId, now);
+    // A check that is still queued when the lease expires must leave the live queue.
+    form.cancelLeaseTimer?.();
+    form.cancelLeaseTimer = clock.setTimer(() => this.scheduleCheck(form), LIVE_LEASE_MS);
     if (wasLive) {
       return;
     }
@@ -76,7 +80,7 @@ export class CheckScheduler {
     try {
       await this.checkFormNow(sessionForm);
     } catch (error) {
-      this.dependencies.logger.warn({ error }, 'first check of a live form failed');
+      logger.warn({ error }, 'first check of a live form failed');
     }
   }
 

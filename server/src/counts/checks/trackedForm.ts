@@ -1,11 +1,12 @@
 import { type ErrorCode, hasErrorCode } from '../../http/apiError';
 import type { CallPriority } from '../budget/quota';
 import type { FormKey } from '../formKey';
+import type { CancelTimer } from '../timerClock';
 import type { CountSnapshot } from './countSnapshot';
 
 export const ALERT_INTERVAL_MS = 60_000;
 const LIVE_INTERVAL_MS = 5_000;
-const LIVE_LEASE_MS = 15_000;
+export const LIVE_LEASE_MS = 15_000;
 
 /** Retrying cannot fix these; the user has to sign in, grant access or choose another form. */
 const PERMANENT_ERROR_CODES: ErrorCode[] = [
@@ -19,7 +20,8 @@ const PERMANENT_ERROR_CODES: ErrorCode[] = [
 /** The in-memory state that decides when a form's next check is due. */
 export class TrackedForm {
   snapshot: CountSnapshot | undefined;
-  cancelScheduledCheck: (() => void) | undefined;
+  cancelScheduledCheck: CancelTimer | undefined;
+  cancelLeaseTimer: CancelTimer | undefined;
   private readonly leaseExpiryBySessionId = new Map<string, number>();
   // Each session has its own Google grant, so one device can lose access while another keeps it.
   private readonly errorCodeBySessionId = new Map<string, ErrorCode>();

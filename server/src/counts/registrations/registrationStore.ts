@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 
-import { and, eq, isNull, lte, min, or, type SQL } from 'drizzle-orm';
+import { and, eq, isNull, lte, min, or, type Placeholder, type SQL, sql } from 'drizzle-orm';
 
 import type { Database } from '../../db/openDatabase';
 import type { ResponseListing } from '../checks/responseLister';
@@ -9,12 +9,21 @@ import type { Watch } from '../formsGateway';
 import { advanceCursor, INITIAL_CURSOR } from './arrivalCursor';
 import { pushRegistrations as table, type RegistrationRow } from './registrationTable';
 
-function matchForm({ userSub, formId }: FormKey): SQL | undefined {
+function matchForm({
+  userSub,
+  formId,
+}: Record<keyof FormKey, string | Placeholder>): SQL | undefined {
   return and(eq(table.formId, formId), eq(table.userSub, userSub));
 }
 
 export class RegistrationStore {
-  constructor(private readonly database: Database) {}
+  private readonly formQuery: { all(values: Record<keyof FormKey, string>): RegistrationRow[] };
+
+  constructor(private readonly database: Database) {
+    // Prepared once, because startup runs it for every registered form.
+    const placeholders = { userSub: sql.placeholder('userSub'), formId: sql.placeholder('formId') };
+    this.formQuery = database.select().from(table).where(matchForm(placeholders)).prepare();
+  }
 
   /** A new row counts arrivals after `baseline`. An existing row only moves to the session. */
   saveRegistration(
@@ -73,7 +82,7 @@ export class RegistrationStore {
   }
 
   listByForm(form: FormKey): RegistrationRow[] {
-    return this.selectRows(matchForm(form));
+    return this.formQuery.all(form);
   }
 
   /** The rows of all accounts. */

@@ -22,7 +22,7 @@ const MIN_REMAINING_LIFETIME_MS = 6 * 24 * HOUR_MS;
 // Watch calls share Google's write quota with the users' edits.
 const RENEWAL_SPACING_MS = 1_000;
 
-/** Keeps one watch per registered form. Checks do not depend on watches, so failures are only logged. */
+/** Keeps one watch per registered form. Checks run without watches, so failures are only logged. */
 export class WatchManager {
   private renewalQueue: FormKey[] = [];
   private cancelRenewalTimer: CancelTimer | undefined;
