@@ -29,6 +29,10 @@ export function splitQueue(record: FormRecord, batchOpIds: readonly string[]): Q
   return { batchOps, remainingOps: [...skippedOps, ...laterOps] };
 }
 
+export function applyBatch(record: FormRecord, batchOpIds: readonly string[]): Form {
+  return applyPendingOps(record.baseForm, splitQueue(record, batchOpIds).batchOps);
+}
+
 /** Removes a committed batch from the queue. `committedForm` is the base form plus that batch. */
 export function acknowledgeBatch(
   record: FormRecord,

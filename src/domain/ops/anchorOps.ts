@@ -1,7 +1,7 @@
 import type { Form } from '../forms/types';
 import { applyOps } from './applyOps';
 import { insertItem, moveItem } from './edits';
-import { findItem } from './formContent';
+import { findItem, listItemIds } from './formContent';
 import type { CreateItemOp, MoveItemOp, Op, PendingOp } from './types';
 
 /**
@@ -14,7 +14,7 @@ export function anchorOps(
   baseForm: Form,
   targetForm: Form,
 ): PendingOp[] {
-  const targetItemIds = targetForm.items.map(({ itemId }) => itemId);
+  const targetItemIds = listItemIds(targetForm);
   let form = baseForm;
   return pendingOps.flatMap((pendingOp, index) => {
     const { op } = pendingOp;
@@ -33,7 +33,7 @@ export function anchorOps(
 }
 
 function listAnchorIds(form: Form, laterOps: readonly PendingOp[]): Set<string> {
-  const anchorIds = new Set(form.items.map(({ itemId }) => itemId));
+  const anchorIds = new Set(listItemIds(form));
   for (const { op } of laterOps) {
     if (op.type === 'moveItem') {
       anchorIds.delete(op.itemId);

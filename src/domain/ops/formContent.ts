@@ -18,6 +18,10 @@ export function getEditableSettings(form: Form): EditableSettings {
   };
 }
 
+export function listItemIds(form: Form): string[] {
+  return form.items.map(({ itemId }) => itemId);
+}
+
 export function findItem(form: Form, itemId: string): Item | undefined {
   return form.items.find((item) => item.itemId === itemId);
 }

@@ -1,74 +1,74 @@
-import { isEqual, union } from 'es-toolkit';
+import { intersection, isEqual, union } from 'es-toolkit';
 
-import { isRecord, isSameValue } from './fieldChanges';
+import { applyFieldChanges, diffFields, isRecord, isSameValue } from './fieldChanges';
 
 /** Any other list, such as an answer key, is one value: a union of two would be neither's. */
-const MERGED_LIST_PATTERN = /(^|\.)(options|questions)$/;
+const MERGED_LIST_NAMES = ['options', 'questions'];
 
-interface Versions<Value> {
-  base: Value;
+export interface Versions<Value> {
+  /** The base version, then each version that this device sent and that Google may have applied. */
+  bases: readonly Value[];
   local: Value;
   remote: Value;
 }
 
-/** Three-way merge of the field at `path`. Where both sides changed one value, `local` wins. */
-export function mergeValues({ base, local, remote }: Versions<unknown>, path = ''): unknown {
-  if (isSameValue(base, local, path)) {
-    return remote;
-  }
-  if (isSameValue(base, remote, path)) {
+export function mapVersions<Value, Result>(
+  { bases, local, remote }: Versions<Value>,
+  mapValue: (value: Value) => Result,
+): Versions<Result> {
+  return { bases: bases.map(mapValue), local: mapValue(local), remote: mapValue(remote) };
+}
+
+/** Three-way merge. Where both sides changed the same field, `local` wins. */
+export function mergeVersions<Value extends object>(versions: Versions<Value>): Value {
+  return applyFieldChanges(versions.remote, diffFields(versions.remote, mergeValues(versions)));
+}
+
+export function mergeValues(versions: Versions<unknown>, fieldName = ''): unknown {
+  const { bases, local, remote } = versions;
+  if (bases.some((base) => isSameValue(base, remote, fieldName))) {
     return local;
   }
-  if (Array.isArray(local) && Array.isArray(remote) && MERGED_LIST_PATTERN.test(path)) {
-    return mergeLists({ base: Array.isArray(base) ? base : [], local, remote });
+  if (Array.isArray(local) && Array.isArray(remote) && MERGED_LIST_NAMES.includes(fieldName)) {
+    const elements = mergeLists(mapVersions(versions, indexElements));
+    // Each side may have deleted the other's last option or row, and Google requires one.
+    return elements.length > 0 ? elements : local;
   }
-  if (isRecord(local) && isRecord(remote)) {
-    return mergeRecords({ base: isRecord(base) ? base : {}, local, remote });
+  // An option's two branch fields exclude each other, so a branching option is one value.
+  if (isRecord(local) && isRecord(remote) && !local.goToAction && !local.goToSectionId) {
+    return mergeRecords(mapVersions(versions, (value) => (isRecord(value) ? value : {})));
   }
-  return local;
+  return isSameValue(bases[0], local, fieldName) ? remote : local;
 }
 
-function mergeRecords({ base, local, remote }: Versions<Record<string, unknown>>): object {
-  return Object.fromEntries(
-    union(Object.keys(local), Object.keys(remote))
-      .map((name) => [
-        name,
-        mergeValues({ base: base[name], local: local[name], remote: remote[name] }, name),
-      ])
-      .filter(([, value]) => value !== undefined),
-  );
+/** Whether this device changed the relative order of the keys that it kept. */
+export function isReorderedLocally({ bases, local }: Versions<readonly unknown[]>): boolean {
+  return bases.some((base) => !isEqual(intersection(base, local), intersection(local, base)));
 }
 
-/** An element that one side deleted survives only if this device changed it. */
-function mergeLists(lists: Versions<unknown[]>): unknown[] {
-  const base = indexElements(lists.base);
-  const local = indexElements(lists.local);
-  const remote = indexElements(lists.remote);
-  return mergeOrder({
-    base: [...base.keys()],
-    local: [...local.keys()],
-    remote: [...remote.keys()],
-  })
-    .map((key) =>
-      mergeValues({ base: base.get(key), local: local.get(key), remote: remote.get(key) }),
-    )
+function mergeRecords(records: Versions<Record<string, unknown>>): object {
+  const names = union(Object.keys(records.local), Object.keys(records.remote));
+  const entries = names.map((name) => {
+    const values = mapVersions(records, (record) => record[name]);
+    return [name, mergeValues(values, name)];
+  });
+  return Object.fromEntries(entries.filter(([, value]) => value !== undefined));
+}
+
+function mergeLists(lists: Versions<Map<unknown, unknown>>): unknown[] {
+  const keys = mapVersions(lists, (list) => [...list.keys()]);
+  const orderedKeys = isReorderedLocally(keys)
+    ? insertMissingKeys(keys.local, keys.remote)
+    : insertMissingKeys(keys.remote, keys.local);
+  return orderedKeys
+    .map((key) => mergeValues(mapVersions(lists, (list) => list.get(key))))
     .filter((element) => element !== undefined);
 }
 
 /** A grid row is keyed by `questionId` and an option by `value`, which "Other" does not have. */
-function indexElements(elements: unknown[]): Map<unknown, unknown> {
-  return new Map(
-    elements.filter(isRecord).map((element) => [element.questionId ?? element.value, element]),
-  );
-}
-
-/** Keeps the remote order unless this device reordered the list. */
-function mergeOrder({ base, local, remote }: Versions<unknown[]>): unknown[] {
-  const isReordered = !isEqual(
-    base.filter((key) => local.includes(key)),
-    local.filter((key) => base.includes(key)),
-  );
-  return isReordered ? insertMissingKeys(local, remote) : insertMissingKeys(remote, local);
+function indexElements(list: unknown): Map<unknown, unknown> {
+  const elements = Array.isArray(list) ? list.filter(isRecord) : [];
+  return new Map(elements.map((element) => [element.questionId ?? element.value, element]));
 }
 
 /** Inserts each key that `keys` lacks after its predecessor in `otherKeys`. */

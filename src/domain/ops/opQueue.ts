@@ -1,8 +1,8 @@
 import { replaceBaseForm } from './acknowledgeBatch';
-import { applyOp } from './applyOps';
+import { anchorOps } from './anchorOps';
 import { coalesceOps } from './coalesceOps';
 import { applyPendingOps, type FormRecord } from './formRecord';
-import { rebaseOps } from './rebaseOps';
+import { repairOps } from './repairOps';
 import type { PendingOp, RejectionCode } from './types';
 
 export interface QueueRemoval {
@@ -36,22 +36,19 @@ export function appendOps(
   return setPendingOps(record, pendingOps);
 }
 
-/** Removes one op and rebases the later ones, dropping those that cannot apply without it. */
+/** Removes one op and repairs the later ones, dropping those that cannot apply without it. */
 export function removeOp(record: FormRecord, opId: string): QueueRemoval {
   const index = record.pendingOps.findIndex((pendingOp) => pendingOp.opId === opId);
-  const removedOp = record.pendingOps[index];
-  if (!removedOp) {
+  if (index === -1) {
     return { record, droppedOpCount: 0 };
   }
   const earlierOps = record.pendingOps.slice(0, index);
-  const formWithoutOp = applyPendingOps(record.baseForm, earlierOps);
-  const { pendingOps: laterOps, droppedOps } = rebaseOps(
-    record.pendingOps.slice(index + 1),
-    applyOp(formWithoutOp, removedOp.op),
-    formWithoutOp,
-  );
+  const earlierForm = applyPendingOps(record.baseForm, earlierOps);
+  const displayedForm = applyPendingOps(earlierForm, record.pendingOps.slice(index));
+  const laterOps = anchorOps(record.pendingOps.slice(index + 1), earlierForm, displayedForm);
+  const { pendingOps, droppedOps } = repairOps(laterOps, earlierForm);
   return {
-    record: setPendingOps(record, [...earlierOps, ...laterOps]),
+    record: setPendingOps(record, [...earlierOps, ...pendingOps]),
     droppedOpCount: droppedOps.length,
   };
 }

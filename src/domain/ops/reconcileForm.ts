@@ -1,7 +1,7 @@
 import type { Form } from '../forms/types';
-import { acknowledgeBatch, replaceBaseForm, splitQueue } from './acknowledgeBatch';
+import { acknowledgeBatch, applyBatch, replaceBaseForm } from './acknowledgeBatch';
 import { findItem, hasSameContent } from './formContent';
-import { applyPendingOps, type FormRecord } from './formRecord';
+import type { FormRecord } from './formRecord';
 import { isImageOverwrite } from './images';
 import type { PendingOp } from './types';
 
@@ -13,7 +13,9 @@ export function reconcileForm(record: FormRecord, fetchedForm: Form): FormRecord
   if (hasSameContent(record.baseForm, fetchedForm)) {
     return { ...record, baseForm: fetchedForm, remoteForm: null };
   }
-  const committedBatch = findCommittedBatch(record, fetchedForm);
+  const committedBatch = record.unconfirmedBatches.find((opIds) =>
+    hasSameContent(applyBatch(record, opIds), fetchedForm),
+  );
   if (committedBatch) {
     return acknowledgeBatch(record, committedBatch, fetchedForm);
   }
@@ -21,13 +23,6 @@ export function reconcileForm(record: FormRecord, fetchedForm: Form): FormRecord
     return replaceBaseForm(record, fetchedForm, []);
   }
   return { ...record, remoteForm: fetchedForm };
-}
-
-function findCommittedBatch(record: FormRecord, fetchedForm: Form): readonly string[] | undefined {
-  return record.unconfirmedBatches.find((opIds) => {
-    const { batchOps } = splitQueue(record, opIds);
-    return hasSameContent(applyPendingOps(record.baseForm, batchOps), fetchedForm);
-  });
 }
 
 /** Content comparison cannot see that a picture was swapped, so only the revision rules it out. */

@@ -1,13 +1,14 @@
 import uuid from 'react-native-uuid';
 
-import type { Form } from '../forms/types';
+import type { Form, Item } from '../forms/types';
 import { applyOps } from './applyOps';
 import { deleteItem, insertItem, moveItem, updateInfo, updateItem, updateSettings } from './edits';
 import { applyFieldChanges, diffFields } from './fieldChanges';
 import { findItem } from './formContent';
-import { mergeItem } from './mergeItem';
+import { hasDroppedChange, mergeItem } from './mergeItem';
+import type { Versions } from './mergeValues';
 import { repairItem } from './repairItem';
-import type { FormEdit, Op, PendingOp } from './types';
+import type { FormEdit, Op, PendingOp, UpdateItemOp } from './types';
 
 export interface RepairedQueue {
   pendingOps: PendingOp[];
@@ -45,7 +46,7 @@ function recreateEdit(op: Op, form: Form): FormEdit {
     case 'createItem':
       return insertItem(repairItem(op.item, form), op.precedingItemId);
     case 'updateItem':
-      return updateItem(op.itemId, (item) => mergeItem(op, item, form).item);
+      return updateItem(op.itemId, (item) => mergeItem(getItemVersions(op, item), form));
     case 'moveItem':
       return moveItem(op.itemId, op.precedingItemId);
     case 'deleteItem':
@@ -62,5 +63,9 @@ function isDropped(op: Op, form: Form): boolean {
     return false;
   }
   const item = findItem(form, op.itemId);
-  return !item || (op.type === 'updateItem' && mergeItem(op, item, form).hasDroppedChange);
+  return !item || (op.type === 'updateItem' && hasDroppedChange(getItemVersions(op, item), form));
+}
+
+function getItemVersions(op: UpdateItemOp, currentItem: Item): Versions<Item> {
+  return { bases: [op.oldItem], local: op.newItem, remote: currentItem };
 }

@@ -1,5 +1,5 @@
 import type { Form } from '../../domain/forms/types';
-import { replaceBaseForm } from '../../domain/ops/acknowledgeBatch';
+import { applyBatch, replaceBaseForm } from '../../domain/ops/acknowledgeBatch';
 import { hasSameContent } from '../../domain/ops/formContent';
 import type { PublishState } from '../../domain/ops/formRecord';
 import { removeOp, setOpErrorCode } from '../../domain/ops/opQueue';
@@ -55,9 +55,10 @@ export function reapplyEdits(session: FormSession): Promise<ReapplyResult> {
     ) {
       return { status: 'changedAgain' };
     }
-    const { pendingOps, droppedOps } = rebaseOps(record.pendingOps, baseForm, remoteForm);
-    await session.setRecord(replaceBaseForm(record, remoteForm, pendingOps));
-    return { status: 'reapplied', droppedOpCount: droppedOps.length };
+    const sentForms = record.unconfirmedBatches.map((opIds) => applyBatch(record, opIds));
+    const queue = rebaseOps(record.pendingOps, baseForm, remoteForm, sentForms);
+    await session.setRecord(replaceBaseForm(record, remoteForm, queue.pendingOps));
+    return { status: 'reapplied', droppedOpCount: queue.droppedOps.length };
   });
 }
 

@@ -135,6 +135,20 @@ describe('resolving a conflict', () => {
     expect(listTitles(form.getRemoteForm())).toEqual(['B', 'Kept']);
   });
 
+  it("does not take an option from our own unconfirmed batch for the co-editor's", async () => {
+    harness.loseNextReply('batchUpdate');
+    await form.editLocally(setOptions(ID_B, ['A', 'B', 'Typo']));
+    await form.syncNow();
+    await form.editLocally(setOptions(ID_B, ['A', 'B']));
+    form.editRemotely(setOptions(ID_B, ['A', 'B', 'Typo', 'D']));
+    await form.syncNow();
+
+    await reapplyEdits();
+
+    const options = listOptions(form.getRemoteForm().items[1]);
+    expect(options.map(({ value }) => value)).toEqual(['A', 'B', 'D']);
+  });
+
   it('shows the new changes and sends nothing if the form moved again', async () => {
     await createTitleConflict();
     form.editRemotely(setTitle(ID_A, 'Remote again'));
