@@ -1,0 +1,26 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+
+import { useIsCountStale } from '../../hooks/alerts/useIsCountStale';
+import { useCanReachServer } from '../../hooks/useConnection';
+import { Chip } from '../Chip';
+
+/** For a gradient card: "Live" while the count is being updated, otherwise "Paused". */
+export function LiveChip({ checkedAt }: { checkedAt: number | undefined }): ReactElement {
+  const { t } = useTranslation();
+  const isStale = useIsCountStale(checkedAt);
+  const isLive = useCanReachServer() && !isStale;
+  return (
+    <Chip
+      tone="onGradient"
+      icon={isLive ? 'radio-outline' : 'pause'}
+      label={t(isLive ? 'liveCount.live' : 'liveCount.paused')}
+      style={styles.chip}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  chip: { flexShrink: 0 },
+});
