@@ -29,7 +29,7 @@ async function drainConnections(server: Server): Promise<void> {
 
 /** Returns a function that finishes the requests in flight and then releases every resource. */
 export function serveApp(server: Server, application: Application): () => Promise<void> {
-  const handleRequest = getRequestListener(application.app.fetch, { overrideGlobalObjects: false });
+  const handleRequest = getRequestListener(application.app.fetch);
   server.on('request', (request, response) => {
     // During shutdown, a keep-alive connection would otherwise stay open after its last response.
     response.once('close', () => {

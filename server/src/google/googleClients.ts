@@ -22,6 +22,22 @@ export interface AccessTokenSource {
 
 type RequestAdapter = NonNullable<MethodOptions['adapter']>;
 
+interface TransportOptions {
+  signal: AbortSignal | undefined;
+  retryConfig: { retry: number };
+  fetchImplementation: typeof fetch;
+}
+
+export function getTransportOptions(deadline: AbortSignal | undefined): TransportOptions {
+  return {
+    signal: deadline,
+    // The app owns the backoff, so the libraries do not retry.
+    retryConfig: { retry: 0 },
+    // Their default, node-fetch, crashes the process if a POST starts after its signal has aborted.
+    fetchImplementation: fetch,
+  };
+}
+
 /** Google applies nothing when it answers 401, so one replay with a new access token is safe. */
 function createAuthorizingAdapter(tokenSource: AccessTokenSource): RequestAdapter {
   return async (options, sendRequest) => {
@@ -40,10 +56,8 @@ export function createGoogleClients(
   tokenSource: AccessTokenSource,
   deadline: AbortSignal,
 ): GoogleClients {
-  // The app owns the backoff, so the libraries do not retry.
   const options = {
-    retry: false,
-    signal: deadline,
+    ...getTransportOptions(deadline),
     adapter: createAuthorizingAdapter(tokenSource),
   };
   return {

@@ -7,7 +7,9 @@ import { ApiError } from './apiError';
 export function limitBodySize(maxBytes: number): MiddlewareHandler {
   return bodyLimit({
     maxSize: maxBytes,
-    onError: () => {
+    onError: (context) => {
+      // The rest of the body stays unread, so the client must not reuse the connection.
+      context.header('Connection', 'close');
       throw new ApiError('payload_too_large', `The request body exceeds ${maxBytes} bytes`);
     },
   });

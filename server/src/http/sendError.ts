@@ -11,6 +11,9 @@ function convertToApiError(error: Error): ApiError {
   if (error instanceof HTTPException && error.status < 500) {
     return new ApiError('invalid_request', error.message);
   }
+  if ('code' in error && error.code === 'ECONNRESET') {
+    return new ApiError('invalid_request', 'The client closed the connection during its upload');
+  }
   return new ApiError('internal_error', 'Unexpected server error');
 }
 

@@ -3,6 +3,7 @@ import { gaxios, OAuth2Client } from 'google-auth-library';
 import { decodeJwt } from 'jose';
 
 import type { AppDependencies } from '../appDependencies';
+import { getTransportOptions } from '../google/googleClients';
 import { translateGoogleError } from '../google/googleErrors';
 import { ApiError } from '../http/apiError';
 import type { AuthorizationCode } from '../sessions/sessionSchemas';
@@ -49,7 +50,7 @@ export function createOAuthClient(
     clientSecret: settings.GOOGLE_CLIENT_SECRET,
     redirectUri: settings.PUBLIC_URL + callbackRoute.path,
     endpoints: googleEndpoints.oauth,
-    transporterOptions: { signal: deadline, retryConfig: { retry: 0 } },
+    transporterOptions: getTransportOptions(deadline),
   });
 }
 

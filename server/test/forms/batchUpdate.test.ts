@@ -1,4 +1,4 @@
-import { beforeEach, describe, expect, it } from 'vitest';
+import { assert, beforeEach, describe, expect, it } from 'vitest';
 
 import { buildImageRequest, buildQuestionRequest, PNG_BASE64 } from '../support/batchRequests';
 import { expectError, startTestStack, type TestStack, type TestUser } from '../support/testStack';
@@ -106,7 +106,8 @@ describe('batch images', () => {
     await user.sendBatch(form, [buildImageRequest(), buildQuestionRequest(title, 1)], [pngImage]);
 
     const sentRequests = JSON.stringify(await stack.google.listRequests(user.email));
-    const [imagePath = ''] = sentRequests.match(/\/images\/[\w-]{43}/) ?? [];
+    const imagePath = sentRequests.match(/\/images\/[\w-]{43}/)?.[0];
+    assert(imagePath);
     expectError(await stack.anonymous.get(imagePath), 404, 'not_found');
   });
 

@@ -1,6 +1,7 @@
 import { describe, expect, it } from 'vitest';
 
-import { translateGoogleError } from '../../src/google/googleErrors';
+import { createGoogleClients } from '../../src/google/googleClients';
+import { callGoogle, translateGoogleError } from '../../src/google/googleErrors';
 import { buildQuestionRequest } from '../support/batchRequests';
 import { expectError, startTestStack } from '../support/testStack';
 
@@ -38,6 +39,20 @@ describe('Google errors', () => {
     const response = { status: 403, data: { error: { message: 'Refused', ...causes } } };
 
     expect(translateGoogleError({ config: {}, response })).toMatchObject({ code });
+  });
+});
+
+describe('createGoogleClients', () => {
+  it('times out a POST that starts after the deadline, with no uncaught exception', async () => {
+    const { googleUrl } = await startTestStack();
+    const endpoints = { formsRootUrl: googleUrl, driveRootUrl: googleUrl, oauth: {} };
+    const getAccessToken = async () => 'access-token';
+    const tokenSource = { getAccessToken, refreshAccessToken: getAccessToken };
+    const { forms } = createGoogleClients(endpoints, tokenSource, AbortSignal.abort());
+
+    const request = callGoogle(forms.forms.create({ requestBody: { info: { title: 'Unit 3' } } }));
+
+    await expect(request).rejects.toMatchObject({ code: 'google_timeout' });
   });
 });
 
@@ -84,6 +99,14 @@ describe('a hung Google', () => {
       expect((await user.get(formPath)).status).toBe(200);
     },
   );
+
+  it('shares one deadline between the Google calls of a request', async () => {
+    const { google, user, form } = await startWithForm(SHORT_TIMEOUT);
+    await google.expireRevisions(form.formId);
+    await google.configureAccount(user.email, { latencyMs: 2000 });
+
+    expectError(await user.sendBatch(form, [buildQuestionRequest('Name')]), 504, 'google_timeout');
+  });
 
   it('does not apply a batch twice when it committed before the timeout', async () => {
     const { google, user, form } = await startWithForm(SHORT_TIMEOUT);
