@@ -1,12 +1,13 @@
 import { insertItem, moveItem } from '../../ops/edits';
 import { findItem } from '../../ops/formContent';
-import { mapQuestions } from '../../ops/mapQuestions';
 import type { FormEdit } from '../../ops/types';
 import { generateId } from '../generateId';
+import { canDuplicateItem } from '../itemEdits/capabilities';
+import { copyItem } from '../itemEdits/createItem';
 import { getSections } from '../sections';
 import { getSectionEndId } from './sectionStructure';
 
-/** Inserts the copy after the original. Its questions get new ids, which key the answers. */
+/** Inserts the copy after the original. */
 export function duplicateItem(
   itemId: string,
   copyItemId: string,
@@ -14,14 +15,10 @@ export function duplicateItem(
 ): FormEdit {
   return (form) => {
     const item = findItem(form, itemId);
-    if (!item) {
+    if (!item || !canDuplicateItem(item)) {
       return [];
     }
-    const copy = mapQuestions({ ...item, itemId: copyItemId }, (question) => ({
-      ...question,
-      questionId: generateQuestionId(),
-    }));
-    return insertItem(copy, itemId)(form);
+    return insertItem(copyItem(item, copyItemId, generateQuestionId), itemId)(form);
   };
 }
 
