@@ -5,11 +5,13 @@ import { createElement } from 'react';
 import { App } from '../App';
 import { createServicesLoader } from '../src/services/appServices';
 import { createPreviewServices, SIGN_IN_PATH } from './previewServices';
+import { emulateNativeLayout } from './standIns/nativeLayout';
 
 if (window.location.pathname === SIGN_IN_PATH) {
   // This is the sign-in popup: it hands its URL to the window that opened it.
   maybeCompleteAuthSession();
 } else {
+  emulateNativeLayout();
   const loadServices = createServicesLoader(createPreviewServices());
   registerRootComponent(() => createElement(App, { loadServices }));
 }

@@ -60,7 +60,6 @@ export function BottomSheet(props: BottomSheetProps): ReactElement {
       useNativeDriver
       useNativeDriverForBackdrop
       statusBarTranslucent
-      navigationBarTranslucent
       style={styles.modal}
     >
       {/* Android shows a modal in its own window, outside the app's gesture root. */}

@@ -1,14 +1,16 @@
 import { Image } from 'expo-image';
 import type { ReactElement } from 'react';
+import { View } from 'react-native';
 
 const CORNER_RADIUS_RATIO = 0.26;
 
 export function Logo({ size }: { size: number }): ReactElement {
   return (
-    <Image
-      alt=""
-      source={require('../../assets/logo.svg')}
-      style={{ width: size, height: size, borderRadius: size * CORNER_RADIUS_RATIO }}
-    />
+    <View aria-hidden>
+      <Image
+        source={require('../../assets/logo.svg')}
+        style={{ width: size, height: size, borderRadius: size * CORNER_RADIUS_RATIO }}
+      />
+    </View>
   );
 }
