@@ -40,7 +40,13 @@ export async function startTouch(page: Page, ...startPoints: Point[]) {
       }
       currentPoints = endPoints;
     },
-    endTouch: () => dispatchTouch('touchEnd', []),
+    async endTouch() {
+      // Lifting a moving finger starts a fling, during which Chromium ignores the next tap.
+      for (let step = 1; step <= STEP_COUNT; step++) {
+        await dispatchTouch('touchMove', currentPoints);
+      }
+      await dispatchTouch('touchEnd', []);
+    },
   };
 }
 

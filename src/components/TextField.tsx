@@ -10,6 +10,8 @@ export interface TextFieldProps extends TextInputProps {
   /** The accessibility label, and the placeholder unless one is given. */
   label: string;
   errorMessage?: string;
+  /** Marks the frame when the message is shown elsewhere. */
+  isInvalid?: boolean;
   leading?: ReactNode;
   trailing?: ReactNode;
   containerStyle?: StyleProp<ViewStyle>;
@@ -19,6 +21,7 @@ export interface TextFieldProps extends TextInputProps {
 export function TextField({
   label,
   errorMessage,
+  isInvalid = errorMessage !== undefined,
   leading,
   trailing,
   containerStyle,
@@ -31,11 +34,10 @@ export function TextField({
   const colors = useColors();
   const scheme = useThemeScheme();
   const [isFocused, setIsFocused] = useState(false);
-  const hasError = errorMessage !== undefined;
 
   return (
     <View style={[styles.container, containerStyle]}>
-      <View style={[styles.frame, isFocused && styles.focused, hasError && styles.invalid]}>
+      <View style={[styles.frame, isFocused && styles.focused, isInvalid && styles.invalid]}>
         {leading}
         <TextInput
           aria-label={label}
@@ -57,7 +59,7 @@ export function TextField({
         />
         {trailing}
       </View>
-      {hasError && <FieldError message={errorMessage} />}
+      {errorMessage !== undefined && <FieldError message={errorMessage} />}
     </View>
   );
 }
