@@ -21,16 +21,26 @@ export function usePermissionChange(): PermissionChange {
   const localId = useFormLocalId();
   const formId = useFormState((state) => state.formId);
   const title = useFormState((state) => state.form.info.title);
-  const { data: sharing, error } = useSharing();
+  const { data: sharing, refetch } = useSharing();
   const requestFileAccess = useFileAccessRequest();
-  const needsFileAccess =
-    sharing?.isAppAuthorized === false || hasErrorCode(error, 'file_access_required');
   const lockedReason = sharing?.canShare === false ? t('share.sharingLocked') : undefined;
+
+  async function needsFileAccess(): Promise<boolean> {
+    if (sharing) {
+      return !sharing.isAppAuthorized;
+    }
+    const { data, error } = await refetch({ cancelRefetch: false });
+    return data?.isAppAuthorized === false || hasErrorCode(error, 'file_access_required');
+  }
 
   return {
     scope: { id: `permissions:${localId}` },
     disabledReason: useDisabledReason() ?? lockedReason,
-    ensureFileAccess: async () =>
-      formId !== null && (!needsFileAccess || requestFileAccess({ localId, formId, title })),
+    async ensureFileAccess() {
+      if (formId === null) {
+        return false;
+      }
+      return (await needsFileAccess()) ? requestFileAccess({ localId, formId, title }) : true;
+    },
   };
 }
