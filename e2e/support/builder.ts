@@ -1,0 +1,100 @@
+import { expect, type Locator, type Page } from '@playwright/test';
+import { range } from 'es-toolkit';
+
+import type { Form, Item } from '../../src/domain/forms/types';
+import { buildSectionItem, buildTextItem } from '../../test/support/formBuilders';
+import { getButton, openForm } from './app';
+import { test as base } from './fixtures';
+import { getCenter, startTouch } from './touch';
+
+export const FORM_TITLE = 'Field trip';
+
+interface RemoteForm {
+  formId: string;
+  getForm(): Promise<Form>;
+  listTitles(): Promise<(string | undefined)[]>;
+}
+
+interface Fixtures {
+  /** Stores a form at the fake Google and opens it in the Builder. */
+  openBuilder(content: Partial<Form>, responseCount?: number): Promise<RemoteForm>;
+}
+
+export const test = base.extend<Fixtures>({
+  openBuilder: async ({ page, google, email }, provide) => {
+    await provide(async (content, responseCount = 0) => {
+      const form = { info: { title: FORM_TITLE }, ...content };
+      const { formId = '' } = await google.importForm(email, { form, isAppAuthorized: true });
+      if (responseCount > 0) {
+        await google.generateResponses(formId, responseCount);
+      }
+      await openForm(page, form.info.title ?? '');
+      const getForm = async () => ({ items: [], ...(await google.getForm(formId)) }) as Form;
+      const listTitles = async () => (await getForm()).items.map((item) => item.title);
+      return { formId, getForm, listTitles };
+    });
+  },
+});
+
+/** A title that starts with "Part" becomes a page break, and any other a short text question. */
+export function buildItems(...titles: string[]): Item[] {
+  return titles.map((title, index) => {
+    const fields = { itemId: String(index + 1).padStart(8, '0'), title };
+    return title.startsWith('Part') ? buildSectionItem(fields) : buildTextItem(fields);
+  });
+}
+
+export function buildNumberedItems(itemCount: number) {
+  return buildItems(...range(itemCount).map((index) => `Q${index + 1}`));
+}
+
+export function getCard(page: Page, title: string) {
+  return page.getByTestId('builder-card').filter({ has: page.getByText(title, { exact: true }) });
+}
+
+export function getOutlineRows(page: Page) {
+  return page.getByTestId('builder-outline-row');
+}
+
+export function getDragHandle(page: Page, title: string) {
+  return getButton(page, `Move “${title}”`);
+}
+
+export async function openSection(page: Page, title: string) {
+  await getButton(page, new RegExp(`^Section \\d+ of \\d+: ${title}$`)).tap();
+}
+
+export async function closeSheet(page: Page) {
+  await getButton(page, 'Done').tap();
+  await expect(getButton(page, 'Done')).toBeHidden();
+}
+
+/** Adds an item and types its title into the field that has the focus. The Inspector stays open. */
+export async function addItem(page: Page, typeName: string, title: string) {
+  await getButton(page, 'Add to form').tap();
+  await getButton(page.getByRole('dialog'), typeName).tap();
+  await expect(page.getByRole('textbox').first()).toBeFocused();
+  await page.keyboard.insertText(title);
+}
+
+export async function chooseMenuEntry(page: Page, entryName: string) {
+  await getButton(page, 'Form menu').tap();
+  await getButton(page.getByRole('dialog'), new RegExp(`^${entryName}`)).tap();
+}
+
+/** Drags the row of `title` until its handle is where the handle of `targetTitle` was. */
+export async function dragRow(page: Page, title: string, targetTitle: string) {
+  const targetPoint = await getCenter(getDragHandle(page, targetTitle));
+  const touch = await startTouch(page, await getCenter(getDragHandle(page, title)));
+  await touch.moveTo(targetPoint);
+  await touch.endTouch();
+}
+
+export async function pinchElement(locator: Locator, startDistance: number, endDistance: number) {
+  const { x, y } = await getCenter(locator);
+  const getPoints = (distance: number) =>
+    [-1, 1].map((sign) => ({ x, y: y + (sign * distance) / 2 }));
+  const touch = await startTouch(locator.page(), ...getPoints(startDistance));
+  await touch.moveTo(...getPoints(endDistance));
+  await touch.endTouch();
+}

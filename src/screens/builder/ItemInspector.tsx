@@ -1,0 +1,104 @@
+import { useIsFocused } from '@react-navigation/native';
+import { type ReactElement, useEffect } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ScrollView, StyleSheet, View } from 'react-native';
+
+import { Card } from '../../components/Card';
+import { EmptyState } from '../../components/EmptyState';
+import { SPACING } from '../../config/layout';
+import { useOverlays } from '../../context/OverlayContext';
+import { generateId } from '../../domain/forms/generateId';
+import { duplicateItem } from '../../domain/forms/structureEdits/itemStructure';
+import { useEditForm } from '../../hooks/forms/useEditForm';
+import { useIsTablet } from '../../hooks/useIsTablet';
+import type { SheetControl } from '../../hooks/useSheet';
+import { useDeleteActions } from './actions/useDeleteActions';
+import { useBuilder, useBuilderState } from './BuilderContext';
+import { InspectorPane } from './inspector/InspectorPane';
+import type { InspectorProps } from './inspector/inspectorProps';
+import { InspectorSheet } from './inspector/InspectorSheet';
+import { useSelectedItem } from './useSelectedItem';
+
+/** The Inspector of the selected item: a sheet on a phone and a side pane on a tablet. */
+export function ItemInspector({ control }: { control: SheetControl }): ReactElement {
+  const { t } = useTranslation();
+  const isTablet = useIsTablet();
+  const isFocused = useIsFocused();
+  const { showSnackbar, showError } = useOverlays();
+  const { selectItem, revealItem } = useBuilder();
+  const { confirmDeletion, deleteWithUndo, mergeWithUndo } = useDeleteActions();
+  const editForm = useEditForm();
+  const item = useSelectedItem();
+  const isItemMissing = item === undefined;
+
+  useEffect(() => {
+    if (isItemMissing && control.isOpen) {
+      control.close();
+    }
+  }, [isItemMissing, control]);
+
+  /** The sheet closes first, so that the action's result is visible in the list. */
+  function runListAction(action: () => void): void {
+    if (isTablet) {
+      action();
+    } else {
+      control.close(action);
+    }
+  }
+
+  function addCopy(itemId: string): void {
+    const copyItemId = generateId();
+    editForm(duplicateItem(itemId, copyItemId)).catch(showError);
+    revealItem(copyItemId);
+    showSnackbar({ message: t('builder.result.duplicated') });
+  }
+
+  async function requestDeletion(): Promise<void> {
+    if (item && (await confirmDeletion(item))) {
+      runListAction(() => deleteWithUndo(item));
+    }
+  }
+
+  const inspectorProps: InspectorProps = {
+    itemId: useBuilderState((state) => state.selectedItemId),
+    shouldFocusTitle: useBuilderState((state) => state.shouldFocusTitle),
+    onDuplicate: (itemId) => runListAction(() => addCopy(itemId)),
+    onDelete: () => requestDeletion().catch(showError),
+    onMergeSection: (sectionId) => runListAction(() => mergeWithUndo(sectionId)),
+    onItemIdChange: selectItem,
+  };
+
+  if (!isTablet) {
+    return <InspectorSheet control={control} {...inspectorProps} />;
+  }
+  return (
+    <View style={styles.pane}>
+      {/* A mounted Inspector defers refreshes, which the form's other tabs need. */}
+      {item && isFocused ? (
+        <InspectorPane onClose={() => selectItem(null)} {...inspectorProps} />
+      ) : (
+        <Card style={styles.emptyPane}>
+          <ScrollView contentContainerStyle={styles.emptyPaneContent}>
+            <EmptyState
+              icon="hand-left"
+              title={t('builder.noSelection.title')}
+              message={t('builder.noSelection.message')}
+            />
+          </ScrollView>
+        </Card>
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  pane: {
+    width: '38%',
+    minWidth: 360,
+    maxWidth: 460,
+    paddingRight: SPACING.lg,
+    paddingBottom: SPACING.md,
+  },
+  emptyPane: { flex: 1 },
+  emptyPaneContent: { flexGrow: 1 },
+});
