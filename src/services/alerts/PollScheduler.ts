@@ -5,7 +5,6 @@ import { getPollIntervalMs } from '../../domain/alerts/pollInterval';
 import { canReachServer } from '../connectionStore';
 import { getRetryDelayMs } from '../sync/backoff';
 import { type AlertsContext, findForm } from './alertsContext';
-import type { LiveCountManager } from './LiveCountManager';
 
 // Shorter than the sync backoff's limit, so that a live count recovers soon after an outage.
 const MAX_POLL_RETRY_DELAY_MS = 30_000;
@@ -13,7 +12,7 @@ const MAX_POLL_RETRY_DELAY_MS = 30_000;
 /** Decides when the channel is polled, and for which forms. */
 export class PollScheduler {
   private readonly context: AlertsContext;
-  private readonly liveCounts: LiveCountManager;
+  private readonly afterPoll: () => Promise<void>;
   private readonly watches = new Set<{ localId: string }>();
   private timer: ReturnType<typeof setTimeout> | undefined;
   private failedPollCount = 0;
@@ -21,9 +20,10 @@ export class PollScheduler {
   private isStopped = false;
   private isBackgroundPollEnabled: boolean | null = null;
 
-  constructor(context: AlertsContext, liveCounts: LiveCountManager) {
+  /** `afterPoll` also runs after a poll that failed, or was skipped for lack of a connection. */
+  constructor(context: AlertsContext, afterPoll: () => Promise<void>) {
     this.context = context;
-    this.liveCounts = liveCounts;
+    this.afterPoll = afterPoll;
   }
 
   watchForm(localId: string): () => void {
@@ -45,8 +45,7 @@ export class PollScheduler {
     try {
       await this.context.channel.poll(this.listLiveFormIds());
     } finally {
-      await this.liveCounts.refreshCounts();
-      await this.updateBackgroundPoll();
+      await this.afterPoll();
     }
   }
 
@@ -76,11 +75,13 @@ export class PollScheduler {
     this.isPolling = true;
     try {
       const isServerReachable = canReachServer(connectionStore.getState());
-      await (isServerReachable ? this.pollCounts() : this.liveCounts.refreshCounts());
+      await (isServerReachable ? this.pollCounts() : this.afterPoll());
       this.failedPollCount = 0;
     } catch (error) {
       this.failedPollCount += 1;
-      diagnostics.reportFailure('sync', error);
+      if (this.failedPollCount === 1) {
+        diagnostics.reportFailure('sync', error);
+      }
     }
     this.isPolling = false;
     this.startTimer(this.getNextDelayMs());

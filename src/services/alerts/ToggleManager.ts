@@ -51,6 +51,16 @@ export class ToggleManager {
     );
   }
 
+  async unregisterUnusedForms(): Promise<void> {
+    const { channel } = this.context;
+    for (const formId of channel.listRegisteredFormIds()) {
+      const form = findForm(this.context, 'formId', formId);
+      if (!form || !this.listActiveLocalIds().includes(form.localId)) {
+        await channel.unregister(formId);
+      }
+    }
+  }
+
   /** Reads what the user may have changed in the system settings. */
   async refreshPermission(): Promise<void> {
     const { device, settings, statusStore } = this.context;
@@ -90,16 +100,6 @@ export class ToggleManager {
       await this.applyToggle(localId, 'alerts', false);
     }
     await this.unregisterUnusedForms();
-  }
-
-  private async unregisterUnusedForms(): Promise<void> {
-    const { channel } = this.context;
-    for (const formId of channel.listRegisteredFormIds()) {
-      const form = findForm(this.context, 'formId', formId);
-      if (!form || !this.listActiveLocalIds().includes(form.localId)) {
-        await channel.unregister(formId);
-      }
-    }
   }
 
   private listActiveLocalIds(): string[] {

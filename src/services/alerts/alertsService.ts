@@ -53,18 +53,23 @@ export async function startAlertsService(dependencies: AlertsDependencies): Prom
   const context = await loadAlertsContext(dependencies);
   const liveCounts = new LiveCountManager(context);
   const toggles = new ToggleManager(context, liveCounts);
-  const scheduler = new PollScheduler(context, liveCounts);
+  const scheduler = new PollScheduler(context, updateDevice);
   const refresher = new CountRefresher(context);
 
   function reportFailure(error: unknown): void {
     diagnostics.reportFailure('sync', error);
   }
 
-  async function reconcileWithDevice(): Promise<void> {
-    await toggles.turnOffRemovedForms();
-    await toggles.refreshPermission();
+  /** A live count that the system has ended leaves an unused registration, hence this order. */
+  async function updateDevice(): Promise<void> {
     await liveCounts.refreshCounts();
+    await toggles.unregisterUnusedForms();
     await scheduler.updateBackgroundPoll();
+  }
+
+  function handleResume(): void {
+    liveCounts.resetNewCounts();
+    toggles.refreshPermission().then(updateDevice).catch(reportFailure);
   }
 
   subscribeToChannel(context, liveCounts);
@@ -75,23 +80,22 @@ export async function startAlertsService(dependencies: AlertsDependencies): Prom
   });
   const unsubscribeFromConnection = connectionStore.subscribe((connection, previousConnection) => {
     if (connection.isForeground && !previousConnection.isForeground) {
-      liveCounts.resetNewCounts();
-      reconcileWithDevice().catch(reportFailure);
+      handleResume();
     }
     scheduler.restartPolling();
   });
-  reconcileWithDevice().catch(reportFailure);
+  handleResume();
   scheduler.restartPolling();
 
   return {
     countStore: context.counts.store,
     settingsStore: context.settings.store,
     statusStore: context.statusStore,
-    setToggle(localId, toggleName, isOn) {
-      const change = isOn
-        ? toggles.turnOn(localId, toggleName)
-        : toggles.turnOff(localId, toggleName);
-      return change.finally(() => scheduler.restartPolling());
+    async setToggle(localId, toggleName, isOn) {
+      await (isOn ? toggles.turnOn(localId, toggleName) : toggles.turnOff(localId, toggleName));
+      scheduler.restartPolling();
+      // The toggle has changed, so this failure must not be shown as a refusal.
+      await scheduler.updateBackgroundPoll().catch(reportFailure);
     },
     watchForm: (localId) => scheduler.watchForm(localId),
     refreshCounts: (localIds, options) => refresher.refreshCounts(localIds, options),
