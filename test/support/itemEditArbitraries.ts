@@ -2,7 +2,7 @@ import fc from 'fast-check';
 
 import { setBranch } from '../../src/domain/forms/itemEdits/branchEdits';
 import { changeQuestionType } from '../../src/domain/forms/itemEdits/changeType';
-import type { ItemDefaults } from '../../src/domain/forms/itemEdits/createItem';
+import { type ItemDefaults, QUESTION_TYPES } from '../../src/domain/forms/itemEdits/createItem';
 import {
   replaceCorrectAnswer,
   setFeedback,
@@ -24,20 +24,6 @@ import {
   updateTime,
 } from '../../src/domain/forms/itemEdits/questionEdits';
 import type { Form, Item } from '../../src/domain/forms/types';
-
-export const QUESTION_TYPES = [
-  'radio',
-  'checkbox',
-  'dropdown',
-  'shortText',
-  'paragraph',
-  'scale',
-  'rating',
-  'date',
-  'time',
-  'radioGrid',
-  'checkboxGrid',
-] as const;
 
 const LABEL_PREFIXES = { options: 'Option', rows: 'Row', columns: 'Column' };
 

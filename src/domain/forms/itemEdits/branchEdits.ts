@@ -1,7 +1,10 @@
-import type { ChoiceOption, Item } from '../types';
+import { dropWhile, takeWhile } from 'es-toolkit';
+
+import type { ChoiceOption, Form, Item } from '../types';
 import { canBranch } from './capabilities';
 import { editAnswer, mapOptions } from './editAnswer';
-import { omitBranch } from './normalizeQuestions';
+import { getOptions } from './labels';
+import { hasBranch, omitBranch } from './normalizeQuestions';
 
 const BRANCH_ACTIONS = ['NEXT_SECTION', 'RESTART_FORM', 'SUBMIT_FORM'] as const;
 
@@ -14,6 +17,13 @@ export function getBranchTarget(option: ChoiceOption): BranchTarget {
 
 export function hasCustomBranch(option: ChoiceOption): boolean {
   return getBranchTarget(option) !== 'NEXT_SECTION';
+}
+
+/** Of the branching questions in one section, Google follows the last. */
+export function hasLaterBranchingItem(form: Form, itemId: string): boolean {
+  const laterItems = dropWhile(form.items, (item) => item.itemId !== itemId).slice(1);
+  const laterSectionItems = takeWhile(laterItems, (item) => !item.pageBreakItem);
+  return laterSectionItems.flatMap(getOptions).some(hasBranch);
 }
 
 /** `optionIndex` counts "Other". Resetting the last custom branch turns branching off. */

@@ -20,14 +20,14 @@ export function getReadOnlyReason(item: Item): ReadOnlyReason | null {
   return hasValidLabels(item) ? null : 'invalidLabels';
 }
 
-/** Whether the title and description can be written. */
-export function canEditText(item: Item): boolean {
+/** Whether it is a question of which at least the title and description can be written. */
+export function isEditableQuestion(item: Item): boolean {
   const itemType = getItemType(item);
-  return itemType !== 'fileUpload' && itemType !== 'unsupported';
+  return isQuestionItem(item) && itemType !== 'fileUpload' && itemType !== 'unsupported';
 }
 
 export function canSetRequired(item: Item): boolean {
-  return item.questionItem ? canEditText(item) : canEditAnswer(item);
+  return item.questionItem ? isEditableQuestion(item) : canEditAnswer(item);
 }
 
 /** Whether the type, options, grading and branches can be written. */

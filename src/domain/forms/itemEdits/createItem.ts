@@ -8,6 +8,20 @@ import { editAnswer } from './editAnswer';
 import type { DefaultLabelFormatter } from './labels';
 import { setTitle } from './questionEdits';
 
+export const QUESTION_TYPES: readonly QuestionType[] = [
+  'radio',
+  'checkbox',
+  'dropdown',
+  'shortText',
+  'paragraph',
+  'scale',
+  'rating',
+  'date',
+  'time',
+  'radioGrid',
+  'checkboxGrid',
+];
+
 const DEFAULT_LEVEL_COUNT = 5;
 
 const CHOICE_TYPE_BY_QUESTION_TYPE = {

@@ -2,7 +2,11 @@ import fc from 'fast-check';
 
 import { createFormsModel } from '../../../../server/dev/fakeGoogle/forms/formsModel';
 import { canDuplicateItem } from '../../../../src/domain/forms/itemEdits/capabilities';
-import { copyItem, createItem } from '../../../../src/domain/forms/itemEdits/createItem';
+import {
+  copyItem,
+  createItem,
+  QUESTION_TYPES,
+} from '../../../../src/domain/forms/itemEdits/createItem';
 import type { Form, Item } from '../../../../src/domain/forms/types';
 import { applyOps } from '../../../../src/domain/ops/applyOps';
 import { buildBatchRequests } from '../../../../src/domain/ops/buildBatchRequests';
@@ -22,7 +26,6 @@ import {
   applyItemEdit,
   buildItemDefaults,
   itemEditArbitrary,
-  QUESTION_TYPES,
 } from '../../../support/itemEditArbitraries';
 import { buildGradedGrid, buildGrading } from './gradingBuilders';
 

@@ -1,0 +1,66 @@
+import type { ReactElement } from 'react';
+
+import { normalizeLine, normalizeParagraph, splitLines } from '../domain/text';
+import { type TextDraftOptions, useTextDraft } from '../hooks/useTextDraft';
+import { TextField, type TextFieldProps } from './TextField';
+
+export interface AutosaveFieldProps
+  extends
+    Omit<TextFieldProps, 'value' | 'onChangeText' | 'onBlur' | 'onSubmitEditing'>,
+    Omit<TextDraftOptions, 'normalizeText'> {
+  /** A `line` is saved without line breaks, and its Return key ends the entry. */
+  kind?: 'line' | 'paragraph';
+  /** Called by Return if the text is valid. The keyboard stays open. */
+  onNext?: () => void;
+  /** Receives text of several lines, in place of `onSave`. */
+  onPasteLines?: (lines: string[]) => void;
+}
+
+/** Always multiline: it then grows with its text, and phones keep the line breaks of a paste. */
+export function AutosaveField({
+  kind = 'line',
+  value,
+  onSave,
+  getErrorMessage,
+  onNext,
+  onPasteLines,
+  errorMessage,
+  selectTextOnFocus = false,
+  ...fieldProps
+}: AutosaveFieldProps): ReactElement {
+  const normalizeText = kind === 'line' ? normalizeLine : normalizeParagraph;
+  const draft = useTextDraft({ value, onSave, normalizeText, getErrorMessage });
+
+  function handleChangeText(text: string): void {
+    const lines = splitLines(text);
+    // A stored value can already have line breaks, which are not a paste.
+    if (onPasteLines && lines.length > Math.max(1, splitLines(draft.text).length)) {
+      draft.discardDraft();
+      onPasteLines(lines);
+    } else {
+      draft.changeText(text);
+    }
+  }
+
+  const returnKeyProps: Partial<TextFieldProps> = {
+    returnKeyType: onNext ? 'next' : 'done',
+    submitBehavior: onNext ? 'submit' : 'blurAndSubmit',
+    // react-native-web has no `submitBehavior`, which overrides this prop on iOS and Android.
+    blurOnSubmit: true,
+    onSubmitEditing: () => draft.errorMessage === undefined && onNext?.(),
+  };
+
+  return (
+    <TextField
+      multiline
+      scrollEnabled={false}
+      value={draft.text}
+      errorMessage={draft.errorMessage ?? errorMessage}
+      selectTextOnFocus={selectTextOnFocus && !draft.isEditing}
+      onChangeText={handleChangeText}
+      onBlur={draft.endEditing}
+      {...(kind === 'line' && returnKeyProps)}
+      {...fieldProps}
+    />
+  );
+}

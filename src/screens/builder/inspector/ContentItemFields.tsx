@@ -1,0 +1,45 @@
+import type { ReactElement } from 'react';
+
+import { getItemTitle } from '../../../components/formItems/getItemTitle';
+import { Text } from '../../../components/Text';
+import { getReadOnlyReason } from '../../../domain/forms/itemEdits/capabilities';
+import type { Item } from '../../../domain/forms/types';
+import { useRefreshHold } from '../../../hooks/forms/useRefreshHold';
+import { DescriptionField, TitleField } from './fields/ItemTextFields';
+import { ReadOnlyNotice } from './fields/ReadOnlyNotice';
+import { ImageFields } from './image/ImageFields';
+
+interface ContentItemFieldsProps {
+  item: Item;
+  shouldFocusTitle: boolean;
+}
+
+/** The fields of a section, text, image or video, or the summary of an item that is read-only. */
+export function ContentItemFields({
+  item,
+  shouldFocusTitle,
+}: ContentItemFieldsProps): ReactElement {
+  const readOnlyReason = getReadOnlyReason(item);
+  useRefreshHold();
+
+  if (readOnlyReason) {
+    return (
+      <>
+        <Text variant="cardTitle">{getItemTitle(item)}</Text>
+        {item.description ? <Text color="textSecondary">{item.description}</Text> : null}
+        <ReadOnlyNotice reason={readOnlyReason} />
+      </>
+    );
+  }
+  return (
+    <>
+      <TitleField item={item} autoFocus={shouldFocusTitle} />
+      {item.imageItem ? (
+        <ImageFields item={item} image={item.imageItem.image} />
+      ) : (
+        <DescriptionField item={item} />
+      )}
+      {item.videoItem && <ReadOnlyNotice reason="video" />}
+    </>
+  );
+}

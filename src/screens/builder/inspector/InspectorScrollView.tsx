@@ -1,0 +1,43 @@
+import { createContext, type ReactElement, type ReactNode, useMemo } from 'react';
+import { StyleSheet } from 'react-native';
+import {
+  KeyboardAwareScrollView,
+  type KeyboardAwareScrollViewRef,
+} from 'react-native-keyboard-controller';
+import {
+  type AnimatedRef,
+  type SharedValue,
+  useAnimatedRef,
+  useScrollOffset,
+} from 'react-native-reanimated';
+
+import { SIZE, SPACING } from '../../../config/layout';
+
+interface ScrollControl {
+  scrollRef: AnimatedRef<KeyboardAwareScrollViewRef>;
+  scrollOffset: SharedValue<number>;
+}
+
+/** Lets a dragged row scroll the Inspector. */
+export const ScrollControlContext = createContext<ScrollControl | null>(null);
+
+export function InspectorScrollView({ children }: { children: ReactNode }): ReactElement {
+  const scrollRef = useAnimatedRef<KeyboardAwareScrollViewRef>();
+  const scrollOffset = useScrollOffset(scrollRef);
+  const scrollControl = useMemo(() => ({ scrollRef, scrollOffset }), [scrollRef, scrollOffset]);
+  return (
+    <KeyboardAwareScrollView
+      ref={scrollRef}
+      testID="inspector-content"
+      bottomOffset={SIZE.field + SPACING.xl}
+      keyboardShouldPersistTaps="handled"
+      contentContainerStyle={styles.content}
+    >
+      <ScrollControlContext value={scrollControl}>{children}</ScrollControlContext>
+    </KeyboardAwareScrollView>
+  );
+}
+
+const styles = StyleSheet.create({
+  content: { gap: SPACING.md, paddingHorizontal: SPACING.lg, paddingBottom: SPACING.md },
+});

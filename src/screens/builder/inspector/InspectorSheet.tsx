@@ -1,0 +1,43 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { BottomSheet } from '../../../components/BottomSheet';
+import { ItemTypeIcon } from '../../../components/ItemTypeIcon';
+import { isEditableQuestion } from '../../../domain/forms/itemEdits/capabilities';
+import { getItemType } from '../../../domain/forms/itemTypes';
+import type { SheetControl } from '../../../hooks/useSheet';
+import { ContentItemFields } from './ContentItemFields';
+import type { InspectorProps } from './inspectorProps';
+import { ItemActions } from './ItemActions';
+import { QuestionInspector } from './QuestionInspector';
+import { useInspectedItem } from './useInspectedItem';
+
+interface InspectorSheetProps extends InspectorProps {
+  control: SheetControl;
+}
+
+export function InspectorSheet({ control, ...props }: InspectorSheetProps): ReactElement | null {
+  const { t } = useTranslation();
+  const item = useInspectedItem(props.itemId);
+  if (!item) {
+    return null;
+  }
+  const itemType = getItemType(item);
+  const hasTabs = isEditableQuestion(item);
+  return (
+    <BottomSheet
+      control={control}
+      title={t(`common.itemType.${itemType}`)}
+      leading={<ItemTypeIcon itemType={itemType} />}
+      // At full height, the tabs stay in place while the content below them changes.
+      layout={hasTabs ? 'fill' : 'scroll'}
+      footer={<ItemActions item={item} {...props} />}
+    >
+      {hasTabs ? (
+        <QuestionInspector key={item.itemId} item={item} {...props} />
+      ) : (
+        <ContentItemFields key={item.itemId} item={item} {...props} />
+      )}
+    </BottomSheet>
+  );
+}
