@@ -1,9 +1,7 @@
-import { omit } from 'es-toolkit';
-
 import type { Form, FormSettings, Item } from '../forms/types';
 import { applyFieldChanges, diffFields } from './fieldChanges';
 import { getItemIndex } from './formContent';
-import { hasGrading, mapQuestions } from './mapQuestions';
+import { removeGrading } from './mapQuestions';
 import type { EditableSettings, FormEdit, Op } from './types';
 
 /** Items that no op changes keep their object identity. */
@@ -57,8 +55,4 @@ function insertItems(form: Form, items: readonly Item[], precedingItemId: string
 
 function removeItem(form: Form, itemId: string): Form {
   return { ...form, items: form.items.filter((item) => item.itemId !== itemId) };
-}
-
-function removeGrading(item: Item): Item {
-  return hasGrading(item) ? mapQuestions(item, (question) => omit(question, ['grading'])) : item;
 }

@@ -1,3 +1,5 @@
+import { omit } from 'es-toolkit';
+
 import { getQuestions } from '../forms/questions';
 import type { Item, Question } from '../forms/types';
 
@@ -17,4 +19,8 @@ export function mapQuestions(item: Item, mapQuestion: (question: Question) => Qu
 
 export function hasGrading(item: Item): boolean {
   return getQuestions(item).some((question) => question.grading !== undefined);
+}
+
+export function removeGrading(item: Item): Item {
+  return hasGrading(item) ? mapQuestions(item, (question) => omit(question, ['grading'])) : item;
 }

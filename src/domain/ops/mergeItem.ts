@@ -1,6 +1,8 @@
 import { omit } from 'es-toolkit';
 import get from 'es-toolkit/compat/get';
 
+import { getBranchTarget } from '../forms/itemEdits/branchEdits';
+import { getOptions } from '../forms/itemEdits/labels';
 import type { Form, Item } from '../forms/types';
 import { diffFields, isSameValue } from './fieldChanges';
 import { mapQuestions } from './mapQuestions';
@@ -36,9 +38,26 @@ export function mergeItem(versions: Versions<Item>, form: Form): Item {
 /** Whether a local change no longer applies, such as an option of what is now a text question. */
 export function hasDroppedChange(versions: Versions<Item>, form: Form): boolean {
   const validItem = mergeItem(versions, form);
-  return diffFields(versions.remote, mergeVersions(versions)).some(({ path, oldValue }) =>
-    isSameValue(oldValue, get(validItem, path), path),
+  const hasDroppedField = diffFields(versions.remote, mergeVersions(versions)).some(
+    ({ path, oldValue }) => isSameValue(oldValue, get(validItem, path), path),
   );
+  return hasDroppedField || hasDroppedEntry(mapVersions(versions, indexEntryValues));
+}
+
+/** Whether this device renamed a row, or branched an option, that is gone at Google. */
+function hasDroppedEntry({ bases, local, remote }: Versions<Map<unknown, unknown>>): boolean {
+  return [...local].some(
+    ([key, value]) =>
+      !remote.has(key) && bases.every((base) => base.has(key)) && bases[0]?.get(key) !== value,
+  );
+}
+
+function indexEntryValues(item: Item): Map<unknown, unknown> {
+  const rows = item.questionGroupItem?.questions ?? [];
+  return new Map([
+    ...rows.map((row) => [row.questionId, row.rowQuestion?.title] as const),
+    ...getOptions(item).map((option) => [option.value, getBranchTarget(option)] as const),
+  ]);
 }
 
 function getQuestionKind(item: Item): string | undefined {

@@ -60,7 +60,10 @@ function mergeLists(lists: Versions<Map<unknown, unknown>>): unknown[] {
   const orderedKeys = isReorderedLocally(keys)
     ? insertMissingKeys(keys.local, keys.remote)
     : insertMissingKeys(keys.remote, keys.local);
+  const isDeletedRemotely = (key: unknown): boolean =>
+    !lists.remote.has(key) && lists.bases.every((base) => base.has(key));
   return orderedKeys
+    .filter((key) => !isDeletedRemotely(key))
     .map((key) => mergeValues(mapVersions(lists, (list) => list.get(key))))
     .filter((element) => element !== undefined);
 }

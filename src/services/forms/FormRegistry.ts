@@ -1,6 +1,7 @@
 import { once } from 'es-toolkit';
 
 import { canReachServer, type ConnectionState } from '../connectionStore';
+import { needsFlush } from '../sync/flushForm';
 import { FlushScheduler } from '../sync/FlushScheduler';
 import { FormSession, type SyncDependencies } from '../sync/FormSession';
 import { refreshForm } from '../sync/refreshForm';
@@ -72,8 +73,18 @@ export class FormRegistry {
     }
   }
 
-  refreshInBackground(localId: string): void {
-    this.runAction(localId, refreshForm).catch((error: unknown) =>
+  /** With nothing to send it refreshes instead, so that a stale error can always be cleared. */
+  async syncNow(localId: string): Promise<void> {
+    const hasUnsentWork = needsFlush(this.getSession(localId));
+    await this.restartFlush(localId);
+    if (!hasUnsentWork) {
+      await this.tryRefresh(localId);
+    }
+  }
+
+  /** Never rejects: a failure is reported in the form's state. */
+  async tryRefresh(localId: string): Promise<void> {
+    await this.runAction(localId, refreshForm).catch((error: unknown) =>
       this.getSession(localId).reportFailure(error),
     );
   }
@@ -81,7 +92,7 @@ export class FormRegistry {
   openForm(localId: string): () => void {
     const entry = this.getEntry(localId);
     entry.openCount += 1;
-    this.refreshInBackground(localId);
+    void this.tryRefresh(localId);
     return once(() => {
       entry.openCount -= 1;
     });
@@ -134,7 +145,7 @@ export class FormRegistry {
     this.restartAllFlushes();
     this.entries.forEach(({ openCount }, localId) => {
       if (openCount > 0 && state.isForeground) {
-        this.refreshInBackground(localId);
+        void this.tryRefresh(localId);
       }
     });
   }

@@ -60,7 +60,7 @@ export async function createFormsService(dependencies: SyncDependencies): Promis
     openForm: (localId) => registry.openForm(localId),
     refreshForm: (localId) => registry.runAction(localId, refreshForm),
     holdRefreshes: (localId) =>
-      holdRefreshes(registry.getSession(localId), () => registry.refreshInBackground(localId)),
+      holdRefreshes(registry.getSession(localId), () => void registry.tryRefresh(localId)),
     setPublishState: (localId, publishState) =>
       registry.runAction(localId, (session) => setPublishState(session, publishState)),
 
@@ -72,13 +72,13 @@ export async function createFormsService(dependencies: SyncDependencies): Promis
     saveImage: (localId, base64) => saveImage(context, localId, base64),
     loadImage: (localUri) => loadImage(context, localUri),
 
-    syncNow: (localId) => registry.restartFlush(localId),
+    syncNow: (localId) => registry.syncNow(localId),
     retryOp: (localId, opId) => runAndFlush(localId, (session) => retryOp(session, opId)),
     discardOp: (localId, opId) => runAndFlush(localId, (session) => discardOp(session, opId)),
     reapplyEdits: (localId) => runAndFlush(localId, reapplyEdits),
     async discardEdits(localId) {
       await runAndFlush(localId, discardEdits);
-      registry.refreshInBackground(localId);
+      void registry.tryRefresh(localId);
     },
     saveAsNewForm: (localId) =>
       registry.runAction(localId, (session) => saveAsNewForm(context, session)),

@@ -96,7 +96,7 @@ export interface FormsService {
   /** Resolves with the base64 bytes, or `null` once Google holds the image. */
   loadImage(localUri: string): Promise<string | null>;
 
-  /** Resets the backoff and flushes. A failure is reported in the form's state. */
+  /** Flushes with a fresh backoff, or else refreshes. A failure is reported in the form's state. */
   syncNow(localId: string): Promise<void>;
   retryOp(localId: string, opId: string): Promise<void>;
   /** Resolves with the number of later ops that were dropped because they depended on `opId`. */

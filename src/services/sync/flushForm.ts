@@ -51,7 +51,7 @@ async function createRemoteForm(session: FormSession): Promise<string> {
 
 async function sendQueue(session: FormSession, formId: string): Promise<void> {
   // Edits made during this flush schedule their own, so that typing does not send a batch per reply.
-  const initialOpIds = new Set(listSendableOpIds(session));
+  const initialOpIds = new Set(session.record.pendingOps.map(({ opId }) => opId));
   let maxOpCount = Infinity;
   let staleRevisionCount = 0;
 

@@ -212,6 +212,13 @@ describe('branches', () => {
     expect(listOptions(form.items[0])[2]).toEqual({ value: 'C', goToAction: 'NEXT_SECTION' });
   });
 
+  it('drops and counts the branch of an option that a co-editor deleted', () => {
+    const { form, droppedOpCount } = reapplyEdit(quiz, branchEdit, setOptions(ID_B, ['A']));
+
+    expect(listOptions(form.items[0])).toEqual([{ value: 'A', goToSectionId: ID_D }]);
+    expect(droppedOpCount).toBe(1);
+  });
+
   it('keeps only the local branch of an option that both sides branched', () => {
     const remoteEdit = setOptions(ID_B, [
       { value: 'A', goToAction: 'RESTART_FORM' },

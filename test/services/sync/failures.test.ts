@@ -147,6 +147,18 @@ describe('lost access', () => {
     expect(listTitles(form.getState().form)).toEqual(['Local', 'B']);
   });
 
+  it('clears the error of a restored form with no edits on "Sync now"', async () => {
+    await form.syncNow();
+    harness.server.trashedFormIds.add(form.formId);
+    await form.syncNow();
+    expect(form.getState().syncState).toBe('error');
+
+    harness.server.trashedFormIds.clear();
+    await form.syncNow();
+
+    expect(form.getState().syncState).toBe('synced');
+  });
+
   it('syncs the kept edits once the form is restored', async () => {
     harness.server.trashedFormIds.add(form.formId);
     await form.syncNow();

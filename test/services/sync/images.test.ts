@@ -1,4 +1,10 @@
-import { deleteItem, insertItem, moveItem, updateItem } from '../../../src/domain/ops/edits';
+import {
+  appendItems,
+  deleteItem,
+  insertItem,
+  moveItem,
+  updateItem,
+} from '../../../src/domain/ops/edits';
 import { buildImageItem } from '../../support/formBuilders';
 import {
   buildLetterItem,
@@ -43,6 +49,18 @@ describe('image bytes', () => {
     await flushPromises();
 
     expect(getRemoteImage()?.contentUri).toContain('firstPhoto');
+  });
+
+  it('are split over several batches of one flush', async () => {
+    const items = ['00000001', '00000002', '00000003'].map((itemId) =>
+      buildImageItem({ itemId, image: { sourceUri } }),
+    );
+    await form.editLocally(appendItems(items));
+
+    await form.syncNow();
+
+    expect(harness.countCalls('batchUpdate')).toBe(2);
+    expect(form.getState().syncState).toBe('synced');
   });
 
   it('are deleted once Google holds the image', async () => {

@@ -1,0 +1,149 @@
+import assert from 'node:assert/strict';
+
+import type { Form } from '../../src/domain/forms/types';
+import type { FormState } from '../../src/services/forms/types';
+import { checkReapply } from './checkReapply';
+import { listFacts, listPictures, serializeContent } from './formFacts';
+
+/** Every version that Google held, oldest first. */
+export type History = { author: EditorOracle | null; content: string; revisionIds: string[] }[];
+
+/** Checks one editor from outside: it sees only what the screen shows and what Google commits. */
+export class EditorOracle {
+  private readonly history: History;
+  private readonly seenContents = new Set<string>();
+  private readonly seenPictures = new Set<string>();
+  private readonly editedPaths = new Set<string>();
+  private ambiguousPaths = new Set<string>();
+  private unacknowledgedForm: Form | null = null;
+  private hasRejectedBatch = false;
+  private hasDiscardedEdits = false;
+  private state: FormState | null = null;
+  /** While `false`, any change of the state was made by the engine on its own. */
+  isUserActing = false;
+
+  constructor(history: History) {
+    this.history = history;
+  }
+
+  observeState(state: FormState) {
+    const previousState = this.state ?? state;
+    if (state.form !== this.state?.form) {
+      this.markSeen(state.form);
+      this.checkDisplayChange(previousState, state);
+    }
+    this.state = state;
+
+    if (!hasSameContent(previousState.baseForm, state.baseForm)) {
+      this.unacknowledgedForm = null;
+      this.ambiguousPaths = new Set();
+    }
+    if (state.pendingOps.length === 0 && previousState.pendingOps.length > 0) {
+      const content = serializeContent(state.form);
+      assert(
+        this.history.some((version) => version.content === content),
+        'the queue is empty, but Google never held the displayed form',
+      );
+    }
+    if (state.remoteForm && !previousState.remoteForm) {
+      this.checkConflictIsReal(state);
+    }
+  }
+
+  observeBatchSent() {
+    this.ambiguousPaths = new Set(this.editedPaths);
+  }
+
+  observeDiscard() {
+    this.hasDiscardedEdits = true;
+  }
+
+  observeRejection() {
+    this.hasRejectedBatch = true;
+  }
+
+  observeCommit(formBefore: Form, formAfter: Form, uploadCount: number) {
+    assert(
+      this.seenContents.has(serializeContent(formBefore)),
+      'a batch was committed on top of a version that its editor had not seen',
+    );
+    const picturesAfter = listPictures(formAfter);
+    assert(
+      listPictures(formBefore).every(
+        (picture) => picturesAfter.includes(picture) || this.seenPictures.has(picture),
+      ),
+      'a batch removed a picture that its editor had not seen',
+    );
+    const content = serializeContent(formAfter);
+    // After a rejection, or with several uploads, the queue is sent in parts that were never shown.
+    assert(
+      this.hasRejectedBatch || uploadCount > 1 || this.seenContents.has(content),
+      'a batch produced a form that its editor never displayed',
+    );
+    this.history.push({ author: this, content, revisionIds: [formAfter.revisionId] });
+    this.unacknowledgedForm = formAfter;
+    this.markSeen(formAfter);
+  }
+
+  /** Call when Reapply is pressed. Call the result with the state directly after it succeeds. */
+  observeReapply({ baseForm, form, remoteForm }: FormState) {
+    const { ambiguousPaths } = this;
+    const unacknowledgedForm = this.hasDiscardedEdits ? null : this.unacknowledgedForm;
+    this.markSeen(remoteForm!);
+    return (state: FormState, droppedOpCount: number) => {
+      // Otherwise the conflict ended by itself, because the co-editor reverted the change.
+      if (hasSameContent(state.baseForm, remoteForm!)) {
+        checkReapply({
+          base: listFacts(baseForm),
+          ancestor: listFacts(unacknowledgedForm ?? baseForm),
+          local: listFacts(form),
+          remote: listFacts(remoteForm!),
+          result: listFacts(state.form),
+          ambiguousPaths,
+          droppedOpCount,
+        });
+      }
+    };
+  }
+
+  private checkDisplayChange(previousState: FormState, state: FormState) {
+    if (this.isUserActing) {
+      const [oldFacts, newFacts] = [listFacts(previousState.form), listFacts(state.form)];
+      [...oldFacts.keys(), ...newFacts.keys()]
+        .filter((path) => oldFacts.get(path) !== newFacts.get(path))
+        .forEach((path) => this.editedPaths.add(path));
+    } else if (previousState.pendingOps.length > 0) {
+      assert.equal(
+        serializeContent(state.form),
+        serializeContent(previousState.form),
+        'a form with pending edits changed with no user action',
+      );
+    }
+  }
+
+  private checkConflictIsReal({ baseForm, pendingOps }: FormState) {
+    const baseIndex = this.history.findIndex(({ revisionIds }) =>
+      revisionIds.includes(baseForm.revisionId),
+    );
+    const hasRemoteCommit = this.history.slice(baseIndex + 1).some(({ author }) => author !== this);
+    const hasImageOverwrite = pendingOps.some(
+      ({ op }) =>
+        (op.type === 'deleteItem' && op.item.imageItem) ||
+        (op.type === 'updateItem' && op.newItem.imageItem?.image.sourceUri),
+    );
+    // A discarded batch that commits anyway is a change that its editor has to review.
+    assert(
+      hasRemoteCommit || hasImageOverwrite || this.hasDiscardedEdits,
+      'conflict with no commit by the co-editor',
+    );
+  }
+
+  private markSeen(form: Form) {
+    this.seenContents.add(serializeContent(form));
+    listPictures(form).forEach((picture) => this.seenPictures.add(picture));
+  }
+}
+
+function hasSameContent(left: Form, right: Form) {
+  return left === right || serializeContent(left) === serializeContent(right);
+}
