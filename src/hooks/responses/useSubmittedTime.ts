@@ -1,0 +1,11 @@
+import type { FormResponse } from '../../domain/forms/types';
+import { getSubmittedAt } from '../../domain/responses/responseOrder';
+import { formatDateTime } from '../../i18n/format';
+import { useNow } from '../useNow';
+
+export const DATE_REFRESH_INTERVAL_MS = 60_000;
+
+/** "Today, 9:38". */
+export function useSubmittedTime(response: FormResponse): string {
+  return formatDateTime(getSubmittedAt(response), useNow(DATE_REFRESH_INTERVAL_MS));
+}

@@ -1,0 +1,53 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { Banner } from '../../../components/Banner';
+import { Button } from '../../../components/Button';
+import { useResponsesRefresh } from '../../../hooks/responses/useResponsesRefresh';
+import { useAsyncAction } from '../../../hooks/useAsyncAction';
+import { useCanReachServer } from '../../../hooks/useConnection';
+import type { ResponsesState } from '../../../services/responses/responsesState';
+import { DownloadProgress } from './DownloadProgress';
+import { GrantAccessButton } from './GrantAccessButton';
+
+/** Says so when the responses on screen are not all of them, or could not be updated. */
+export function DownloadStatus({ state }: { state: ResponsesState }): ReactElement | null {
+  const { t } = useTranslation();
+  const canReachServer = useCanReachServer();
+  const [retryDownload, isRetrying] = useAsyncAction(useResponsesRefresh());
+  const { isComplete, errorCode, responses } = state;
+
+  if (!canReachServer) {
+    return isComplete ? null : (
+      <Banner icon="download-outline" message={t('responses.download.incomplete')} />
+    );
+  }
+  if (errorCode === null) {
+    return isComplete ? null : <DownloadProgress downloadedCount={responses.length} />;
+  }
+  if (errorCode === 'missing_scope') {
+    return (
+      <Banner
+        icon="key-outline"
+        message={t('responses.unavailable.accessMessage')}
+        action={<GrantAccessButton variant="text" size="medium" />}
+      />
+    );
+  }
+  const consequence = t(`responses.download.${isComplete ? 'outdated' : 'incomplete'}`);
+  return (
+    <Banner
+      icon="alert-circle-outline"
+      message={`${consequence} ${t(`errors.${errorCode}`)}`}
+      action={
+        <Button
+          variant="text"
+          size="medium"
+          label={t('common.tryAgain')}
+          isBusy={isRetrying}
+          onPress={retryDownload}
+        />
+      }
+    />
+  );
+}

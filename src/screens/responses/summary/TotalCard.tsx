@@ -1,0 +1,61 @@
+import { round } from 'es-toolkit';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { AnimatedCount } from '../../../components/AnimatedCount';
+import { GradientCard } from '../../../components/GradientCard';
+import { LiveChip } from '../../../components/liveCount/LiveChip';
+import { Text } from '../../../components/Text';
+import { SPACING } from '../../../config/layout';
+import { useFormLocalId } from '../../../context/FormContext';
+import type { ResponseSummary } from '../../../domain/responses/summarizeResponses';
+import { useFormCount } from '../../../hooks/alerts/useFormCount';
+import { TimelineChart } from '../charts/TimelineChart';
+import { formatScore } from '../labels';
+
+export function TotalCard({ summary }: { summary: ResponseSummary }): ReactElement {
+  const { t } = useTranslation();
+  const { total, scores, timeline } = summary;
+  return (
+    <GradientCard style={styles.card}>
+      <View style={styles.figures}>
+        <View accessible testID="responses-total">
+          <AnimatedCount count={total} color="onGradient" />
+          <Text variant="caption" color="onGradientSecondary">
+            {t('common.responseUnit', { count: total })}
+          </Text>
+        </View>
+        {scores && (
+          <View accessible style={styles.average}>
+            <Text variant="heading" color="onGradient">
+              {formatScore(round(scores.average, 1), scores.maxScore)}
+            </Text>
+            <Text variant="caption" color="onGradientSecondary">
+              {t('responses.quiz.averageScore')}
+            </Text>
+          </View>
+        )}
+        <FormLiveChip />
+      </View>
+      <TimelineChart timeline={timeline} />
+    </GradientCard>
+  );
+}
+
+/** Apart from the card, because the count's `checkedAt` changes every few seconds. */
+function FormLiveChip(): ReactElement {
+  return <LiveChip checkedAt={useFormCount(useFormLocalId())?.checkedAt} />;
+}
+
+const styles = StyleSheet.create({
+  card: { gap: SPACING.md },
+  figures: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'flex-start',
+    justifyContent: 'space-between',
+    gap: SPACING.sm,
+  },
+  average: { alignSelf: 'flex-end', gap: 2 },
+});
