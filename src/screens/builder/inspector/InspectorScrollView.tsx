@@ -8,7 +8,8 @@ import {
   type AnimatedRef,
   type SharedValue,
   useAnimatedRef,
-  useScrollOffset,
+  useAnimatedScrollHandler,
+  useSharedValue,
 } from 'react-native-reanimated';
 
 import { SIZE, SPACING } from '../../../config/layout';
@@ -23,12 +24,13 @@ export const ScrollControlContext = createContext<ScrollControl | null>(null);
 
 export function InspectorScrollView({ children }: { children: ReactNode }): ReactElement {
   const scrollRef = useAnimatedRef<KeyboardAwareScrollViewRef>();
-  const scrollOffset = useScrollOffset(scrollRef);
+  const scrollOffset = useSharedValue(0);
+  const handleScroll = useAnimatedScrollHandler((event) => scrollOffset.set(event.contentOffset.y));
   const scrollControl = useMemo(() => ({ scrollRef, scrollOffset }), [scrollRef, scrollOffset]);
   return (
     <KeyboardAwareScrollView
       ref={scrollRef}
-      testID="inspector-content"
+      onScroll={handleScroll}
       bottomOffset={SIZE.field + SPACING.xl}
       keyboardShouldPersistTaps="handled"
       contentContainerStyle={styles.content}

@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
 
 import { useFormLocalId } from '../../../context/FormContext';
+import { getPublishStatus } from '../../../domain/sharing/publishStatus';
 import { useFormCount } from '../../../hooks/alerts/useFormCount';
 import { useFormState } from '../../../hooks/forms/useFormState';
 
@@ -8,10 +9,7 @@ import { useFormState } from '../../../hooks/forms/useFormState';
 export function useResponseWarning(): string | null {
   const { t } = useTranslation();
   const responseCount = useFormCount(useFormLocalId())?.total;
-  // A legacy form has no `publishSettings` and is always published.
-  const isPublished = useFormState(
-    ({ form }) => !form.publishSettings || form.publishSettings.publishState?.isPublished,
-  );
+  const isPublished = useFormState(({ form }) => getPublishStatus(form) !== 'unpublished');
   if (responseCount === undefined) {
     return isPublished ? t('builder.deleteWarning.unknownResponseCount') : null;
   }

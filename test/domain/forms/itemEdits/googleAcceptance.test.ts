@@ -27,7 +27,7 @@ import {
   buildItemDefaults,
   itemEditArbitrary,
 } from '../../../support/itemEditArbitraries';
-import { buildGradedGrid, buildGrading } from './gradingBuilders';
+import { buildGradedGrid, buildGrading } from '../../../support/gradingBuilders';
 
 /** Items that Google's web editor stores and that its API would reject if written back as they are. */
 const WEB_EDITOR_ITEMS = [

@@ -1,6 +1,7 @@
 import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { getChoiceIcon } from '../../../../components/formItems/getChoiceIcon';
 import { Icon } from '../../../../components/Icon';
 import { Text } from '../../../../components/Text';
 import { Touchable } from '../../../../components/Touchable';
@@ -19,11 +20,6 @@ import { useBoxStyles } from '../fields/useBoxStyles';
 import { useDeferredRows } from '../useDeferredRows';
 import { useItemEditor } from '../useItemEditor';
 import { useStableCallback } from '../useStableCallback';
-
-const ICONS_BY_ROLE = {
-  radio: { checked: 'checkmark-circle', unchecked: 'ellipse-outline' },
-  checkbox: { checked: 'checkbox', unchecked: 'square-outline' },
-} as const;
 
 /** The answer key of a choice question. */
 export function CorrectOptions({ item }: { item: Item }): ReactElement {
@@ -59,7 +55,7 @@ export function CorrectOptions({ item }: { item: Item }): ReactElement {
       {labels.map((label) => (
         <OptionToggle
           key={label}
-          role={isCheckbox ? 'checkbox' : 'radio'}
+          isCheckbox={isCheckbox}
           label={label}
           isCorrect={correctAnswers.has(label)}
           onToggle={handleToggle}
@@ -70,28 +66,28 @@ export function CorrectOptions({ item }: { item: Item }): ReactElement {
 }
 
 interface OptionToggleProps {
-  role: keyof typeof ICONS_BY_ROLE;
+  isCheckbox: boolean;
   label: string;
   isCorrect: boolean;
   onToggle: (label: string) => void;
 }
 
 const OptionToggle = memo(function OptionToggle({
-  role,
+  isCheckbox,
   label,
   isCorrect,
   onToggle,
 }: OptionToggleProps): ReactElement {
   const { box, correct, fill } = useBoxStyles();
-  const { checked, unchecked } = ICONS_BY_ROLE[role];
+  const icon = getChoiceIcon(isCheckbox ? 'CHECKBOX' : 'RADIO', isCorrect);
   return (
     <Touchable
-      role={role}
+      role={isCheckbox ? 'checkbox' : 'radio'}
       aria-checked={isCorrect}
       onPress={() => onToggle(label)}
       style={[box, isCorrect && correct]}
     >
-      <Icon name={isCorrect ? checked : unchecked} color={isCorrect ? 'success' : undefined} />
+      <Icon name={icon} color={isCorrect ? 'success' : undefined} />
       <Text style={fill}>{label}</Text>
     </Touchable>
   );

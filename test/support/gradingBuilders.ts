@@ -1,6 +1,6 @@
-import type { Grading } from '../../../../src/domain/forms/types';
-import { mapQuestions } from '../../../../src/domain/ops/mapQuestions';
-import { buildGridItem } from '../../../support/formBuilders';
+import type { Grading } from '../../src/domain/forms/types';
+import { mapQuestions } from '../../src/domain/ops/mapQuestions';
+import { buildGridItem } from './formBuilders';
 
 export function buildGrading(answerKey: string[], overrides: Grading = {}): Grading {
   const answers = answerKey.map((value) => ({ value }));
