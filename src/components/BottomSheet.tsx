@@ -28,6 +28,7 @@ export interface BottomSheetProps extends Omit<SheetHeaderProps, 'onClose'> {
    * no scroll view or padding, for children that bring their own list.
    */
   layout?: 'scroll' | 'fill';
+  maxHeight?: number;
   /** Stays visible below the scrolling content. */
   footer?: ReactNode;
   children: ReactNode;
@@ -75,6 +76,7 @@ export function BottomSheet(props: BottomSheetProps): ReactElement {
 function SheetPanel({
   control,
   layout = 'scroll',
+  maxHeight,
   footer,
   children,
   ...headerProps
@@ -105,7 +107,7 @@ function SheetPanel({
       style={[
         styles.panel,
         layout === 'fill' && styles.fill,
-        { paddingBottom: insets.bottom },
+        { maxHeight, paddingBottom: insets.bottom },
         dragStyle,
       ]}
     >

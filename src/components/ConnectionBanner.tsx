@@ -12,10 +12,15 @@ import { Button } from './Button';
 interface ConnectionBannerProps {
   /** Says what being offline means on this screen. */
   offlineMessage?: string;
+  /** `false` inside a container that has its own padding. */
+  hasMargins?: boolean;
 }
 
 /** Sits below a screen's header. Renders nothing while the server is reachable. */
-export function ConnectionBanner({ offlineMessage }: ConnectionBannerProps): ReactElement | null {
+export function ConnectionBanner({
+  offlineMessage,
+  hasMargins = true,
+}: ConnectionBannerProps): ReactElement | null {
   const { t } = useTranslation();
   const { session } = useServices();
   const { isOnline, isSessionExpired } = useConnection();
@@ -23,14 +28,16 @@ export function ConnectionBanner({ offlineMessage }: ConnectionBannerProps): Rea
 
   if (!isOnline) {
     const message = offlineMessage ?? t('common.offline');
-    return <Banner icon="cloud-offline-outline" message={message} style={styles.banner} />;
+    return (
+      <Banner icon="cloud-offline-outline" message={message} style={hasMargins && styles.margins} />
+    );
   }
   if (isSessionExpired) {
     return (
       <Banner
         icon="key-outline"
         message={t('common.sessionExpired')}
-        style={styles.banner}
+        style={hasMargins && styles.margins}
         action={
           <Button
             variant="text"
@@ -47,5 +54,5 @@ export function ConnectionBanner({ offlineMessage }: ConnectionBannerProps): Rea
 }
 
 const styles = StyleSheet.create({
-  banner: { marginHorizontal: SPACING.lg, marginBottom: SPACING.md },
+  margins: { marginHorizontal: SPACING.lg, marginBottom: SPACING.md },
 });

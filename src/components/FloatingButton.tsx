@@ -22,7 +22,12 @@ export function FloatingButton({ label, variant, onPress }: FloatingButtonProps)
   useFocusEffect(
     useCallback(() => {
       store.setState({ floatingButton: variant });
-      return () => store.setState({ floatingButton: null });
+      return () => {
+        // The next screen gains the focus before this one loses it.
+        if (store.getState().floatingButton === variant) {
+          store.setState({ floatingButton: null });
+        }
+      };
     }, [store, variant]),
   );
 

@@ -5,6 +5,7 @@ import { useFormState } from '../hooks/forms/useFormState';
 import { FormMenu } from './formMenu/FormMenu';
 import { ScreenHeader } from './ScreenHeader';
 import { SyncButton } from './syncSheets/SyncButton';
+import { SyncErrorBanner } from './syncSheets/SyncErrorBanner';
 
 interface FormHeaderProps {
   /** Replaces the sync badge and the menu. */
@@ -16,13 +17,16 @@ export function FormHeader({ children }: FormHeaderProps): ReactElement {
   const { t } = useTranslation();
   const title = useFormState((state) => state.form.info.title);
   return (
-    <ScreenHeader title={title || t('common.untitledForm')}>
-      {children ?? (
-        <>
-          <SyncButton />
-          <FormMenu />
-        </>
-      )}
-    </ScreenHeader>
+    <>
+      <ScreenHeader title={title || t('common.untitledForm')}>
+        {children ?? (
+          <>
+            <SyncButton />
+            <FormMenu />
+          </>
+        )}
+      </ScreenHeader>
+      <SyncErrorBanner />
+    </>
   );
 }
