@@ -6,7 +6,7 @@ import { closeSheet, getCard } from './builder';
 import { getField } from './inspector';
 
 export function getConflictSheet(page: Page) {
-  return page.getByRole('dialog', { name: 'This form changed elsewhere' });
+  return page.getByRole('dialog', { name: 'Form changed elsewhere' });
 }
 
 export async function openSyncSheet(page: Page) {

@@ -20,6 +20,8 @@ import { OverlayHost } from './overlay/OverlayHost';
 import { SheetHeader, type SheetHeaderProps } from './SheetHeader';
 
 const DISMISS_DISTANCE = 80;
+/** Keeps the screen's top bar, with the sync badge, visible above the tallest sheet. */
+const MIN_TOP_GAP = 48;
 
 export interface BottomSheetProps extends Omit<SheetHeaderProps, 'onClose'> {
   control: SheetControl;
@@ -64,7 +66,7 @@ export function BottomSheet(props: BottomSheetProps): ReactElement {
       style={styles.modal}
     >
       {/* Android shows a modal in its own window, outside the app's gesture root. */}
-      <GestureHandlerRootView style={[styles.root, { paddingTop: insets.top + SPACING.xl }]}>
+      <GestureHandlerRootView style={[styles.root, { paddingTop: insets.top + MIN_TOP_GAP }]}>
         <Backdrop onPress={() => control.close()} />
         <SheetPanel {...props} />
         <OverlayHost bottomInset={insets.bottom} />
