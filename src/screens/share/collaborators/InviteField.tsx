@@ -60,6 +60,7 @@ export function InviteField({
             setErrorMessage(undefined);
           }}
           onSubmitEditing={isDisabled || isSending ? undefined : () => submitText()}
+          isInvalid={errorMessage !== undefined}
           readOnly={isDisabled}
           inputMode="email"
           autoCapitalize="none"

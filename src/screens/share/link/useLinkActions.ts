@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import { useOverlays } from '../../../context/OverlayContext';
 import { useServices } from '../../../context/ServicesContext';
+import { buildFileName } from '../../../domain/fileName';
 import { useFormState } from '../../../hooks/forms/useFormState';
 import { usePublishStatus } from '../../../hooks/sharing/usePublishStatus';
 
@@ -21,7 +22,7 @@ export function useLinkActions(url: string, capturePng: () => Promise<string>): 
   const { fileSharing, photoLibrary, openUrl } = useServices().device;
   const { showSnackbar, showError } = useOverlays();
   const { status } = usePublishStatus();
-  const fileName = useFormState(({ form }) => `${form.info.title}-qr-code.png`);
+  const fileName = useFormState(({ form }) => buildFileName(form.info.title, '-qr-code.png'));
   const warning =
     status === 'unpublished' || status === 'closed' ? t(`share.link.warning.${status}`) : undefined;
 
