@@ -85,7 +85,10 @@ export class SimulatedEditor {
   }
 
   confirmEdit() {
+    const { isUserActing } = this.oracle;
+    this.oracle.isUserActing = true;
     this.undoableEdit?.confirmEdit();
+    this.oracle.isUserActing = isUserActing;
   }
 
   undoEdit() {

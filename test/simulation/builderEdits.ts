@@ -2,7 +2,11 @@ import { generateInteger, pickElement } from '../../server/dev/fakeGoogle/seeded
 import { setBranch } from '../../src/domain/forms/itemEdits/branchEdits';
 import { canDuplicateItem } from '../../src/domain/forms/itemEdits/capabilities';
 import { changeQuestionType } from '../../src/domain/forms/itemEdits/changeType';
-import { createImageItem, createItem } from '../../src/domain/forms/itemEdits/createItem';
+import {
+  createImageItem,
+  createItem,
+  QUESTION_TYPES,
+} from '../../src/domain/forms/itemEdits/createItem';
 import * as grading from '../../src/domain/forms/itemEdits/gradingEdits';
 import {
   editList,
@@ -20,19 +24,6 @@ import type { FormEdit } from '../../src/domain/ops/types';
 
 // Each step seeds `Math.random`. The value ranges are small, so that the two editors collide often.
 
-const QUESTION_TYPES = [
-  'radio',
-  'checkbox',
-  'dropdown',
-  'shortText',
-  'paragraph',
-  'scale',
-  'rating',
-  'date',
-  'time',
-  'radioGrid',
-  'checkboxGrid',
-] as const;
 const ITEM_DEFAULTS = { formatDefaultLabel: () => 'A', createId: generateId };
 
 export const pickOne = <Value>(values: readonly Value[]) => pickElement(Math.random, values);

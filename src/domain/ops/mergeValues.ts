@@ -60,12 +60,14 @@ function mergeLists(lists: Versions<Map<unknown, unknown>>): unknown[] {
   const orderedKeys = isReorderedLocally(keys)
     ? insertMissingKeys(keys.local, keys.remote)
     : insertMissingKeys(keys.remote, keys.local);
-  const isDeletedRemotely = (key: unknown): boolean =>
-    !lists.remote.has(key) && lists.bases.every((base) => base.has(key));
   return orderedKeys
-    .filter((key) => !isDeletedRemotely(key))
-    .map((key) => mergeValues(mapVersions(lists, (list) => list.get(key))))
-    .filter((element) => element !== undefined);
+    .filter((key) => isKept(mapVersions(lists, (list) => list.has(key))))
+    .map((key) => mergeValues(mapVersions(lists, (list) => list.get(key))));
+}
+
+/** An element on one side only was either added there or deleted on the other side. */
+function isKept({ bases, local, remote }: Versions<boolean>): boolean {
+  return bases.includes(remote) ? local : remote;
 }
 
 /** A grid row is keyed by `questionId` and an option by `value`, which "Other" does not have. */

@@ -1,11 +1,11 @@
+import { isQuestionItem } from '../forms/questions';
 import type { Item } from '../forms/types';
 import { getUploadUri } from './images';
-import { hasGrading } from './mapQuestions';
 import { listBranchTargetIds } from './repairItem';
 import type { Op, PendingOp } from './types';
 
 /** More uploads than this might not finish within the request timeout on a slow connection. */
-const MAX_UPLOADS_PER_BATCH = 3;
+const MAX_UPLOADS_PER_BATCH = 1;
 
 /** The part of the form that an op writes, and the other parts that its validity depends on. */
 interface OpScope {
@@ -57,6 +57,7 @@ function getOpScope(op: Op): OpScope {
   }
 }
 
+/** The quiz setting decides whether a question has grading, which its other fields must agree with. */
 function listReadKeys(item: Item): string[] {
-  return [...listBranchTargetIds(item), ...(hasGrading(item) ? ['settings'] : [])];
+  return [...listBranchTargetIds(item), ...(isQuestionItem(item) ? ['settings'] : [])];
 }

@@ -56,7 +56,9 @@ export async function createForm(
 
 export function addDriveFile(context: FormListContext, file: DriveFile): Promise<string> {
   return context.listLock.runExclusive(async () => {
-    const summary = context.listStore.getState().summaries.find((ids) => isFileOfForm(file, ids));
+    const summary = context.listStore
+      .getState()
+      .summaries.find((ids) => isKnownFile(file, collectIds([ids])));
     if (summary) {
       return summary.localId;
     }
@@ -73,8 +75,8 @@ export function addNewFiles(context: FormListContext, files: readonly DriveFile[
     const removedForms = await database.runQuery((connection) =>
       listRemovedForms(connection, accountSub),
     );
-    const knownForms = [...listStore.getState().summaries, ...removedForms];
-    const newFiles = files.filter((file) => !knownForms.some((ids) => isFileOfForm(file, ids)));
+    const knownIds = collectIds([...listStore.getState().summaries, ...removedForms]);
+    const newFiles = files.filter((file) => !isKnownFile(file, knownIds));
     if (newFiles.length > 0) {
       await insertRecords(context, newFiles.map(createFileRecord));
     }
@@ -94,9 +96,13 @@ export function removeForm(context: FormListContext, localId: string): Promise<v
   });
 }
 
-/** A file keeps `localId` in its name until the device has stored its `formId`. */
-function isFileOfForm(file: DriveFile, { localId, formId }: FormIds): boolean {
-  return file.formId === formId || file.name.includes(localId);
+function collectIds(forms: readonly FormIds[]): Set<string | null> {
+  return new Set(forms.flatMap(({ localId, formId }) => [localId, formId]));
+}
+
+/** A file is named after its `localId` until the device has stored its `formId`. */
+function isKnownFile(file: DriveFile, knownIds: ReadonlySet<string | null>): boolean {
+  return knownIds.has(file.formId) || knownIds.has(file.name);
 }
 
 function createFileRecord({ formId, name, modifiedTime, canEdit }: DriveFile): FormRecord {

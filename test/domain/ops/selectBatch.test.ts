@@ -1,4 +1,4 @@
-import { appendItems, insertItem, updateSettings } from '../../../src/domain/ops/edits';
+import { appendItems, insertItem, moveItem, updateSettings } from '../../../src/domain/ops/edits';
 import { selectBatch } from '../../../src/domain/ops/selectBatch';
 import {
   buildChoiceItem,
@@ -32,16 +32,16 @@ it.each([
     patchQuestion(ID_B, { grading: { pointValue: 1 } }),
   ],
 ])('skips a failed op and %s', (_description, failedEdit, dependentEdit) => {
-  const pendingOps = buildPendingOps(form, failedEdit, dependentEdit, setTitle(ID_A, 'Age'));
+  const pendingOps = buildPendingOps(form, failedEdit, dependentEdit, moveItem(ID_A, ID_B));
   pendingOps[0]!.errorCode = 'google_rejected';
 
   expect(selectBatch(pendingOps)).toEqual([pendingOps[2]!.opId]);
 });
 
-it('ends a batch before its fourth upload', () => {
-  const items = ['1', '2', '3', '4'].map((itemId) =>
+it('ends a batch before its second upload', () => {
+  const items = ['1', '2'].map((itemId) =>
     buildImageItem({ itemId, image: { sourceUri: itemId } }),
   );
 
-  expect(selectBatch(buildPendingOps(form, appendItems(items)))).toHaveLength(3);
+  expect(selectBatch(buildPendingOps(form, appendItems(items)))).toHaveLength(1);
 });

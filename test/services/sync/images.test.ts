@@ -59,7 +59,7 @@ describe('image bytes', () => {
 
     await form.syncNow();
 
-    expect(harness.countCalls('batchUpdate')).toBe(2);
+    expect(harness.countCalls('batchUpdate')).toBe(4);
     expect(form.getState().syncState).toBe('synced');
   });
 
