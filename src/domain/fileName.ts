@@ -11,6 +11,7 @@ const WINDOWS_DEVICE_NAME = /^(con|prn|aux|nul|com\d|lpt\d) ?\./i;
 /** `title` followed by the ASCII `suffix`, as a name that iOS, Android and Windows all accept. */
 export function buildFileName(title: string | undefined, suffix: string): string {
   const safeTitle = (title ?? '')
+    .replaceAll(': ', ' - ')
     .replace(RESERVED_CHARACTERS, '-')
     .replace(INVISIBLE_CHARACTERS, ' ')
     .replace(/^[ .-]+/, '')

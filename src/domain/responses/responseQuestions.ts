@@ -22,7 +22,7 @@ export function listResponseQuestions(
   return [...questions, ...deletedQuestions];
 }
 
-export function listFormQuestions(form: Form): ResponseQuestion[] {
+function listFormQuestions(form: Form): ResponseQuestion[] {
   return form.items.flatMap((item) =>
     getQuestions(item).map((question) => ({
       ...question,

@@ -32,7 +32,9 @@ interface Resolution {
   getStart(time: number): Date;
 }
 
-const MIN_BIN_COUNT = 12;
+// Earlier empty bins keep the first responses from filling the chart with one column.
+const MIN_BIN_COUNT = 7;
+const MIN_MINUTE_BIN_COUNT = 20;
 const MAX_BIN_COUNT = 36;
 
 const YEAR_RESOLUTION: Resolution = { unit: 'year', duration: { years: 1 }, getStart: startOfYear };
@@ -71,9 +73,10 @@ export function buildTimeline(responses: readonly FormResponse[]): Timeline {
 
 /** Newest first. Stops at one bin more than `MAX_BIN_COUNT`. */
 function createBins(resolution: Resolution, firstTime: number, lastTime: number): TimelineBin[] {
+  const minBinCount = resolution.unit === 'minute' ? MIN_MINUTE_BIN_COUNT : MIN_BIN_COUNT;
   let startTime = resolution.getStart(lastTime).getTime();
   const bins = [{ startTime, count: 0 }];
-  while (bins.length < MIN_BIN_COUNT || (startTime > firstTime && bins.length <= MAX_BIN_COUNT)) {
+  while (bins.length < minBinCount || (startTime > firstTime && bins.length <= MAX_BIN_COUNT)) {
     startTime = sub(startTime, resolution.duration).getTime();
     bins.push({ startTime, count: 0 });
   }

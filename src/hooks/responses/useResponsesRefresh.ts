@@ -1,7 +1,7 @@
 import { useAccountServices } from '../../context/AccountContext';
 import { useFormLocalId } from '../../context/FormContext';
 
-/** Fetches the form too: answers to a question that it lacks would show as a deleted question's. */
+/** Fetches the form too, since its options and answer keys shape the charts. */
 export function useResponsesRefresh(): () => Promise<unknown> {
   const { forms, responses } = useAccountServices();
   const localId = useFormLocalId();

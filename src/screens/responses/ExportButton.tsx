@@ -32,12 +32,15 @@ export function ExportButton({ state }: { state: ResponsesState }): ReactElement
   }
 
   const [exportCsv, isExporting] = useAsyncAction(async () => {
-    if (hasMissingResponses(state, total) && !(await confirmIncompleteExport())) {
-      return;
-    }
     // The spinner is drawn before a large export occupies the JavaScript thread.
     await new Promise(requestAnimationFrame);
     await fileSharing.shareCsv(buildCsvFileName(title, Date.now()), buildCsv(form, responses));
+  });
+
+  const [requestExport] = useAsyncAction(async () => {
+    if (!hasMissingResponses(state, total) || (await confirmIncompleteExport())) {
+      exportCsv();
+    }
   });
 
   return (
@@ -48,7 +51,7 @@ export function ExportButton({ state }: { state: ResponsesState }): ReactElement
       label={t('responses.export.action')}
       isBusy={isExporting}
       isDisabled={responses.length === 0}
-      onPress={exportCsv}
+      onPress={requestExport}
       style={styles.button}
     />
   );

@@ -1,5 +1,6 @@
 import { format, isValid, parse } from 'date-fns';
 
+import { parseDateTimeAnswer } from '../../domain/forms/itemEdits/dateTimeAnswers';
 import type { FormResponse } from '../../domain/forms/types';
 import type { ResponseQuestion } from '../../domain/responses/responseQuestions';
 import {
@@ -10,7 +11,7 @@ import {
 import { i18n } from '../../i18n';
 import { formatClockTime } from '../../i18n/format';
 
-// A leap year, so that 29 February parses, and a day on which no clock changed.
+// A leap year, so that 29 February parses without a year.
 const REFERENCE_DATE = new Date(2000, 0, 1);
 const DATE_ANSWER = /^((\d{4}-)?\d\d-\d\d)(?: (\d\d:\d\d))?$/;
 
@@ -47,7 +48,7 @@ function formatDateAnswer(value: string): string {
 }
 
 function formatTimeAnswer(value: string): string {
-  const time = parse(value, 'HH:mm', REFERENCE_DATE);
+  const time = parseDateTimeAnswer(value, 'time');
   return isValid(time) ? formatClockTime(time.getTime()) : value;
 }
 

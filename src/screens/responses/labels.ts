@@ -3,6 +3,7 @@ import { round } from 'es-toolkit';
 import type { Respondent } from '../../domain/responses/respondents';
 import type { ResponseQuestion } from '../../domain/responses/responseQuestions';
 import type { OptionCount } from '../../domain/responses/summarizeQuestion';
+import { normalizeLine } from '../../domain/text';
 import { i18n } from '../../i18n';
 import { formatNumber } from '../../i18n/format';
 
@@ -40,7 +41,7 @@ export function getQuestionTitle({ type, title }: ResponseQuestion): string {
   if (type === 'deleted') {
     return i18n.t('responses.deletedQuestion');
   }
-  return title.trim() || i18n.t('common.untitledQuestion');
+  return normalizeLine(title) || i18n.t('common.untitledQuestion');
 }
 
 /** For a grid row, the titles of both the grid and the row. */

@@ -32,10 +32,14 @@ export class DownloadScheduler {
   }
 
   reportCount(count: FormCount): void {
-    const hasChanged =
-      count.total !== this.count?.total || count.lastSubmittedAt !== this.count.lastSubmittedAt;
+    const previousCount = this.count;
     this.count = count;
-    if (hasChanged) {
+    if (previousCount && count.total < previousCount.total) {
+      this.requestDownload('all');
+    } else if (
+      count.total !== previousCount?.total ||
+      count.lastSubmittedAt !== previousCount.lastSubmittedAt
+    ) {
       this.requestDownload('new');
     }
   }
@@ -61,6 +65,8 @@ export class DownloadScheduler {
         await this.formResponses.download(scope);
         if (scope === 'new') {
           await this.reconcileTotals();
+        } else {
+          this.acceptedDifference = 0;
         }
         this.failedAttemptCount = 0;
       } catch (error) {

@@ -2,6 +2,8 @@ import { Mutex } from 'async-mutex';
 import { createStore } from 'zustand/vanilla';
 
 import type { Database } from '../../db/database';
+import type { FormResponse } from '../../domain/forms/types';
+import { listResponseQuestions } from '../../domain/responses/responseQuestions';
 import type { ApiClient } from '../../lib/api/apiClient';
 import { getErrorCode } from '../../lib/getErrorCode';
 import type { FormsService } from '../forms/types';
@@ -12,7 +14,7 @@ import { CLOSED_STATE, type ResponsesState } from './responsesState';
 export interface FormResponsesDependencies {
   database: Database;
   apiClient: ApiClient;
-  forms: Pick<FormsService, 'loadForm'>;
+  forms: Pick<FormsService, 'loadForm' | 'refreshForm'>;
 }
 
 /** What is held from the first `open` call until the last screen closes. */
@@ -21,6 +23,8 @@ interface OpenPeriod {
   lock: Mutex;
   cache: ResponseCache | null;
   fullDownload: Promise<void> | null;
+  /** Answered questions that the form lacked, and that it has been fetched again for. */
+  checkedQuestionIds: Set<string>;
 }
 
 /** One form's responses. They are in memory, and are downloaded, only while a screen is open. */
@@ -43,6 +47,7 @@ export class FormResponses {
         lock: new Mutex(),
         cache: null,
         fullDownload: null,
+        checkedQuestionIds: new Set(),
       };
       const { period } = this;
       period.lock
@@ -96,12 +101,29 @@ export class FormResponses {
       await downloadResponses({ apiClient, formId, cache, scope, signal, onProgress });
       const { responses } = cache;
       this.setState(period, { responses, isComplete: true, isUpToDate: true, errorCode: null });
+      await this.refreshFormIfOutdated(period, responses);
     } catch (error) {
       // Nobody waits for the result of an aborted download.
       if (!signal.aborted) {
         this.setState(period, { errorCode: getErrorCode(error) });
         throw error;
       }
+    }
+  }
+
+  /** A question that a co-editor has just added would otherwise be reported as deleted. */
+  private async refreshFormIfOutdated(
+    period: OpenPeriod,
+    responses: readonly FormResponse[],
+  ): Promise<void> {
+    const { forms } = this.dependencies;
+    const { baseForm } = await forms.loadForm(this.localId);
+    const unknownQuestions = listResponseQuestions(baseForm, responses).filter(
+      ({ type, questionId }) => type === 'deleted' && !period.checkedQuestionIds.has(questionId),
+    );
+    if (unknownQuestions.length > 0 && period === this.period) {
+      await forms.refreshForm(this.localId);
+      unknownQuestions.forEach(({ questionId }) => period.checkedQuestionIds.add(questionId));
     }
   }
 

@@ -51,6 +51,11 @@ export function QuestionCard({ summary }: { summary: QuestionSummary }): ReactEl
       {summary.answerCount > 0 && <QuestionChart summary={summary} />}
       {textResponses.length > 0 && (
         <View style={styles.answers}>
+          {summary.chart === 'bars' && (
+            <Text variant="caption" color="textSecondary">
+              {t('responses.question.otherAnswers')}
+            </Text>
+          )}
           {textResponses
             .slice(-LATEST_ANSWER_COUNT)
             .reverse()

@@ -11,15 +11,17 @@ import { SPACING } from '../../../config/layout';
 import { useFormLocalId } from '../../../context/FormContext';
 import type { ResponseSummary } from '../../../domain/responses/summarizeResponses';
 import { useFormCount } from '../../../hooks/alerts/useFormCount';
+import { useIsTablet } from '../../../hooks/useIsTablet';
 import { TimelineChart } from '../charts/TimelineChart';
 import { formatScore } from '../labels';
 
 export function TotalCard({ summary }: { summary: ResponseSummary }): ReactElement {
   const { t } = useTranslation();
+  const isTablet = useIsTablet();
   const { total, scores, timeline } = summary;
   return (
-    <GradientCard style={styles.card}>
-      <View style={styles.figures}>
+    <GradientCard style={[styles.card, isTablet && styles.wideCard]}>
+      <View style={[styles.figures, isTablet && styles.wideFigures]}>
         <View accessible testID="responses-total">
           <AnimatedCount count={total} color="onGradient" />
           <Text variant="caption" color="onGradientSecondary">
@@ -38,7 +40,9 @@ export function TotalCard({ summary }: { summary: ResponseSummary }): ReactEleme
         )}
         <FormLiveChip />
       </View>
-      <TimelineChart timeline={timeline} />
+      <View style={isTablet && styles.wideTimeline}>
+        <TimelineChart timeline={timeline} />
+      </View>
     </GradientCard>
   );
 }
@@ -57,5 +61,8 @@ const styles = StyleSheet.create({
     justifyContent: 'space-between',
     gap: SPACING.sm,
   },
+  wideCard: { flexDirection: 'row', alignItems: 'center', gap: 2 * SPACING.xl },
+  wideFigures: { flex: 1, alignItems: 'center' },
+  wideTimeline: { flex: 1 },
   average: { alignSelf: 'flex-end', gap: 2 },
 });
