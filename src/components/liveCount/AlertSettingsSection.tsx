@@ -7,7 +7,6 @@ import { useServices } from '../../context/ServicesContext';
 import { hasToggleOn } from '../../domain/alerts/alertSettings';
 import { createSearchMatcher } from '../../domain/text';
 import { useFormSummaries } from '../../hooks/forms/useFormSummaries';
-import { Banner } from '../Banner';
 import { Card } from '../Card';
 import { SearchField } from '../SearchField';
 import { SectionLabel } from '../SectionLabel';
@@ -64,17 +63,13 @@ export function AlertSettingsSection(): ReactElement {
         </Card>
       )}
       {hiddenFormCount > 0 && (
-        <Text variant="caption" color="textSecondary">
+        <Text variant="label" color="textSecondary">
           {t('liveCount.settings.hiddenForms', { count: hiddenFormCount })}
         </Text>
       )}
-      <Banner
-        tone="primary"
-        icon="time-outline"
-        message={t(
-          `liveCount.settings.${keepsAppRunning ? 'delayWithService' : 'delayWithoutService'}`,
-        )}
-      />
+      <Text variant="caption" color="textSecondary">
+        {t(`liveCount.settings.${keepsAppRunning ? 'delayWithService' : 'delayWithoutService'}`)}
+      </Text>
     </>
   );
 }

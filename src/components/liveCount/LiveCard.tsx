@@ -5,6 +5,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { SPACING } from '../../config/layout';
 import { useFormCount } from '../../hooks/alerts/useFormCount';
+import { useIsCountStale } from '../../hooks/alerts/useIsCountStale';
 import type { FormSummary } from '../../services/forms/types';
 import { AnimatedCount } from '../AnimatedCount';
 import { GradientCard } from '../GradientCard';
@@ -19,6 +20,7 @@ export function LiveCard({ summary }: { summary: FormSummary }): ReactElement | 
   const navigation = useNavigation();
   const { localId, title } = summary;
   const count = useFormCount(localId);
+  const isStale = useIsCountStale(count?.checkedAt);
   if (!count) {
     return null;
   }
@@ -49,7 +51,7 @@ export function LiveCard({ summary }: { summary: FormSummary }): ReactElement | 
             </Text>
             <CountAge checkedAt={count.checkedAt} color="onGradientSecondary" />
           </View>
-          <ArrivalBars arrivals={count.recentArrivals} />
+          {!isStale && <ArrivalBars arrivals={count.recentArrivals} />}
         </View>
       </GradientCard>
     </Touchable>

@@ -32,6 +32,7 @@ export function PresentScreen(): ReactElement {
   const { info } = useForm();
   const count = useFormCount(localId);
   useCountWatch(localId);
+  // Releasing the lock rejects if Android has already destroyed the activity.
   useKeepAwake(undefined, { suppressDeactivateWarnings: true });
 
   const { width, height } = useWindowDimensions();

@@ -40,6 +40,10 @@ async function requestPermission(): Promise<boolean> {
     name: i18n.t('liveCount.toggles.alerts'),
     importance: ExpoNotifications.AndroidImportance.HIGH,
   });
+  // On Android even a needless request pauses the app, and a live count needs the foreground.
+  if ((await getPermission()) === 'granted') {
+    return true;
+  }
   const { granted } = await ExpoNotifications.requestPermissionsAsync({
     ios: { allowAlert: true, allowSound: true },
   });
