@@ -1,5 +1,5 @@
 import type { ReactElement, ReactNode } from 'react';
-import { useWindowDimensions, View } from 'react-native';
+import { Platform, useWindowDimensions, View } from 'react-native';
 import { Gesture, GestureDetector, GestureHandlerRootView } from 'react-native-gesture-handler';
 import { KeyboardAwareScrollView } from 'react-native-keyboard-controller';
 import Modal from 'react-native-modal';
@@ -51,7 +51,9 @@ export function BottomSheet(props: BottomSheetProps): ReactElement {
       aria-label={title}
       isVisible={control.isOpen}
       onBackButtonPress={() => control.close()}
-      onModalHide={control.handleHidden}
+      // `onModalHide` precedes the native dismissal, which Android does not report.
+      onDismiss={control.handleHidden}
+      onModalHide={Platform.OS === 'android' ? control.handleHidden : undefined}
       animationInTiming={durationMs}
       animationOutTiming={durationMs}
       backdropTransitionInTiming={durationMs}
