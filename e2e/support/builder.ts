@@ -71,8 +71,7 @@ export async function closeSheet(page: Page) {
 
 /** Adds an item and types its title into the field that has the focus. The Inspector stays open. */
 export async function addItem(page: Page, typeName: string, title: string) {
-  await getButton(page, 'Add to form').tap();
-  await getButton(page.getByRole('dialog'), typeName).tap();
+  await chooseItemType(page, typeName);
   await expect(page.getByRole('textbox').first()).toBeFocused();
   await page.keyboard.insertText(title);
 }
@@ -82,11 +81,22 @@ export async function chooseMenuEntry(page: Page, entryName: string) {
   await getButton(page.getByRole('dialog'), new RegExp(`^${entryName}`)).tap();
 }
 
+/** Moves the handle of `title` to `targetY`, and leaves the touch point down. */
+export async function startRowDrag(page: Page, title: string, targetY: number) {
+  const { x, y } = await getCenter(getDragHandle(page, title));
+  const touch = await startTouch(page, { x, y });
+  // A finger accelerates and decelerates, so the first and the last steps are short.
+  const easingDistance = 20 * Math.sign(targetY - y);
+  for (const waypointY of [y + easingDistance, targetY - easingDistance, targetY]) {
+    await touch.moveTo({ x, y: waypointY });
+  }
+  return touch;
+}
+
 /** Drags the row of `title` until its handle is where the handle of `targetTitle` was. */
 export async function dragRow(page: Page, title: string, targetTitle: string) {
   const targetPoint = await getCenter(getDragHandle(page, targetTitle));
-  const touch = await startTouch(page, await getCenter(getDragHandle(page, title)));
-  await touch.moveTo(targetPoint);
+  const touch = await startRowDrag(page, title, targetPoint.y);
   await touch.endTouch();
 }
 
@@ -97,4 +107,23 @@ export async function pinchElement(locator: Locator, startDistance: number, endD
   const touch = await startTouch(locator.page(), ...getPoints(startDistance));
   await touch.moveTo(...getPoints(endDistance));
   await touch.endTouch();
+}
+
+/** Requires the open Inspector of a question. */
+export async function setBranch(page: Page, optionLabel: string, targetLabel: string) {
+  await page.getByRole('tab', { name: 'Branching' }).tap();
+  await page.getByLabel(`After “${optionLabel}”`).selectOption({ label: targetLabel });
+}
+
+export async function addPhoto(page: Page) {
+  const buffer = await page.screenshot();
+  const fileChooserPromise = page.waitForEvent('filechooser');
+  await chooseItemType(page, 'Image');
+  await (await fileChooserPromise).setFiles({ name: 'photo.png', mimeType: 'image/png', buffer });
+  await getButton(page, 'Use photo').tap();
+}
+
+async function chooseItemType(page: Page, typeName: string) {
+  await getButton(page, 'Add to form').tap();
+  await getButton(page.getByRole('dialog'), typeName).tap();
 }

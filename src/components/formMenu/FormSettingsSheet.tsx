@@ -15,6 +15,7 @@ import type { SheetControl } from '../../hooks/useSheet';
 import { AutosaveField } from '../AutosaveField';
 import { BottomSheet } from '../BottomSheet';
 import { Divider } from '../Divider';
+import { SectionLabel } from '../SectionLabel';
 import { ToggleRow } from '../ToggleRow';
 
 export function FormSettingsSheet({ control }: { control: SheetControl }): ReactElement {
@@ -46,6 +47,7 @@ function InfoFields(): ReactElement {
 
   return (
     <>
+      <SectionLabel>{t('builder.settings.infoHeading')}</SectionLabel>
       <AutosaveField
         kind="line"
         label={t('builder.settings.formTitle')}

@@ -22,7 +22,7 @@ import type { PreviewFlow } from './usePreviewFlow';
 const TILE_BY_OUTCOME: Record<QuestionGrade['outcome'], IconTileProps> = {
   correct: { icon: 'checkmark', tone: 'success' },
   incorrect: { icon: 'close', tone: 'danger' },
-  ungraded: { icon: 'pencil', tone: 'neutral' },
+  ungraded: { icon: 'create-outline', tone: 'neutral' },
 };
 
 /** Lets the author check the branches and the answer key against the answers just given. */

@@ -10,6 +10,7 @@ import { buildTextItem } from '../../support/formBuilders';
 import { createFormsHarness, type FormsHarness } from '../../support/formsHarness';
 import { renderWithProviders } from '../../support/renderWithProviders';
 
+jest.mock('../../../src/components/ConnectionBanner', () => ({ ConnectionBanner: () => null }));
 jest.mock('../../../src/components/FormHeader', () => ({ FormHeader: () => null }));
 // Every render of a card calls this hook, so a spy on it records which cards rendered.
 jest.mock('../../../src/screens/builder/cards/useCardAccessibility', () => {
@@ -32,7 +33,10 @@ async function renderBuilder(itemCount: number) {
   );
   const form = await harness.addSyncedForm({ items });
   harness.setOnline(false);
-  const alerts = { countStore: createStore(() => new Map()) } as AccountServices['alerts'];
+  const alerts = {
+    countStore: createStore(() => new Map()),
+    refreshCounts: async (_localIds) => {},
+  } as AccountServices['alerts'];
   renderWithProviders(
     <Stack.Navigator>
       <Stack.Screen name="Builder" component={BuilderScreen} />

@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
 
 import { getShortItemTitle } from '../../../components/formItems/getItemTitle';
+import { useFormLocalId } from '../../../context/FormContext';
 import { useOverlays } from '../../../context/OverlayContext';
 import { isQuestionItem } from '../../../domain/forms/questions';
 import { countSyncedQuestions } from '../../../domain/forms/structureEdits/countSyncedQuestions';
@@ -11,6 +12,7 @@ import {
 } from '../../../domain/forms/structureEdits/sectionStructure';
 import type { Item } from '../../../domain/forms/types';
 import { deleteItem } from '../../../domain/ops/edits';
+import { useCountRefresh } from '../../../hooks/alerts/useCountRefresh';
 import { useResponseWarning } from '../inspector/useResponseWarning';
 import { useFormStore } from './useFormStore';
 import { useUndoableEdit } from './useUndoableEdit';
@@ -29,6 +31,8 @@ export function useDeleteActions(): DeleteActions {
   const formStore = useFormStore();
   const editWithUndo = useUndoableEdit();
   const responseWarning = useResponseWarning();
+  // A cached count of 0 could be out of date, and would hide the warning.
+  useCountRefresh([useFormLocalId()]);
 
   async function confirmDeletion(item: Item): Promise<boolean> {
     const { form, baseForm } = formStore.getState();
@@ -36,9 +40,12 @@ export function useDeleteActions(): DeleteActions {
     if (questionCount === 0 || responseWarning === null) {
       return true;
     }
+    const loss = item.pageBreakItem
+      ? t('builder.deleteWarning.sectionLoss', { count: questionCount })
+      : t('builder.deleteWarning.questionLoss');
     return requestConfirmation({
       title: t('builder.deleteWarning.title', { title: getShortItemTitle(item) }),
-      message: `${responseWarning} ${t('builder.deleteWarning.loss', { count: questionCount })}`,
+      message: `${responseWarning} ${loss}`,
       confirmLabel: t('builder.deleteWarning.confirm'),
       isDestructive: true,
     });

@@ -19,7 +19,7 @@ export function TextPreview({ isParagraph, answerKey }: TextPreviewProps): React
   const styles = useStyles();
   const hasAnswerKey = answerKey.length > 0;
   return (
-    <View style={[styles.textField, !isParagraph && styles.shortTextField]}>
+    <View style={[styles.textField, !isParagraph && !hasAnswerKey && styles.shortTextField]}>
       {hasAnswerKey && <Icon name="checkmark-circle" size={19} color="success" />}
       <Text
         variant="caption"

@@ -17,13 +17,13 @@ import { updateItem } from '../../../domain/ops/edits';
 import { useEditForm } from '../../../hooks/forms/useEditForm';
 import { useFormState } from '../../../hooks/forms/useFormState';
 import { useBuilder, useBuilderState } from '../BuilderContext';
+import { LONG_PRESS_DELAY_MS } from '../workspace/DraggableList';
 import { DragHandle } from '../workspace/DragHandle';
 import { CardContent } from './CardContent';
 import { RequiredUnderlay } from './RequiredUnderlay';
 import { useCardAccessibility } from './useCardAccessibility';
 import { useSwipeRight } from './useSwipeRight';
 
-const LONG_PRESS_DELAY_MS = 350;
 const BORDER_WIDTH = 2;
 
 export function ItemCard({ item }: { item: Item }): ReactElement {
@@ -61,11 +61,8 @@ function EditableCard({ item }: { item: Item }): ReactElement {
   const accessibilityProps = useCardAccessibility(item, toggleRequired);
 
   function handlePress(): void {
-    // The card follows the pointer, so the end of a swipe can also be reported as a press.
-    if (!swipe.isSwiping) {
-      selectItem(itemId);
-      openInspector();
-    }
+    selectItem(itemId);
+    openInspector();
   }
 
   return (
@@ -82,6 +79,8 @@ function EditableCard({ item }: { item: Item }): ReactElement {
         >
           <Touchable
             {...accessibilityProps}
+            // The card follows the pointer, so the end of a swipe could count as a press.
+            disabled={swipe.isSwiping}
             onPress={handlePress}
             onLongPress={startDrag}
             delayLongPress={LONG_PRESS_DELAY_MS}

@@ -1,15 +1,17 @@
 import { type ReactElement, useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
-import { type StyleProp, View, type ViewStyle } from 'react-native';
+import { type StyleProp, StyleSheet, View, type ViewStyle } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import { useSharedValue } from 'react-native-reanimated';
 import { useReorderableDrag } from 'react-native-reorderable-list';
 import { scheduleOnRN } from 'react-native-worklets';
 
-import { IconButton } from '../../../components/IconButton';
+import { Icon } from '../../../components/Icon';
+import { Touchable } from '../../../components/Touchable';
+import { SIZE } from '../../../config/layout';
 import { useRequiredContext } from '../../../context/useRequiredContext';
 import { useBuilder } from '../BuilderContext';
-import { ListPanContext } from './DraggableList';
+import { ListPanContext, LONG_PRESS_DELAY_MS } from './DraggableList';
 
 /** Shorter than the distance at which the list starts to scroll. */
 const ACTIVATION_DISTANCE = 5;
@@ -53,12 +55,25 @@ export function DragHandle({ itemId, title, style }: DragHandleProps): ReactElem
   return (
     <GestureDetector gesture={gesture}>
       <View collapsable={false} style={style}>
-        <IconButton
-          icon="reorder-two"
-          label={t('builder.move.handle', { title })}
+        <Touchable
+          aria-label={t('builder.move.handle', { title })}
           onPress={handlePress}
-        />
+          onLongPress={startDrag}
+          delayLongPress={LONG_PRESS_DELAY_MS}
+          style={styles.button}
+        >
+          <Icon name="reorder-two" size={22} />
+        </Touchable>
       </View>
     </GestureDetector>
   );
 }
+
+const styles = StyleSheet.create({
+  button: {
+    width: SIZE.touchTarget,
+    height: SIZE.touchTarget,
+    alignItems: 'center',
+    justifyContent: 'center',
+  },
+});

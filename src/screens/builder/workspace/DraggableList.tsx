@@ -21,8 +21,11 @@ import {
   SPACING,
 } from '../../../config/layout';
 import { playHaptic } from '../../../lib/haptics';
+import { useDragWindow } from './useDragWindow';
 
+export const LONG_PRESS_DELAY_MS = 350;
 const PAN_ACTIVATION_DISTANCE = 10;
+const AUTOSCROLL_EDGE_FRACTION = 0.14;
 const DRAG_SCALE_INCREASE = 0.02;
 const DRAG_ROTATION_DEGREES = -1.2;
 const DRAG_TIMING = { duration: DURATION_MS.fast };
@@ -39,6 +42,7 @@ interface DraggableListProps extends ReorderableListProps<string> {
 /** A virtualized list of item ids whose rows start a drag with `DragHandle`. */
 export function DraggableList({ pinchGesture, ...listProps }: DraggableListProps): ReactElement {
   const dragProgress = useSharedValue(0);
+  const dragWindow = useDragWindow(dragProgress);
   const scale = useDerivedValue<AnimatableNumericValue>(
     () => 1 + DRAG_SCALE_INCREASE * dragProgress.get(),
   );
@@ -79,9 +83,11 @@ export function DraggableList({ pinchGesture, ...listProps }: DraggableListProps
         cellAnimations={cellAnimations}
         onDragStart={handleDragStart}
         onDragEnd={handleDragEnd}
+        autoscrollThreshold={AUTOSCROLL_EDGE_FRACTION}
         shouldUpdateActiveItem
         keyboardShouldPersistTaps="handled"
         contentContainerStyle={styles.content}
+        {...dragWindow}
         {...listProps}
       />
     </ListPanContext>

@@ -40,7 +40,7 @@ export function FormSummaryCard(): ReactElement {
           >
             {title || t('common.untitledForm')}
           </Text>
-          {canEdit && <Icon name="pencil" size={18} color="onGradientSecondary" />}
+          {canEdit && <Icon name="create-outline" color="onGradientSecondary" />}
         </View>
         {(canEdit || Boolean(description)) && (
           <Text variant="caption" color="onGradientSecondary" numberOfLines={MAX_LINE_COUNT}>
@@ -80,7 +80,7 @@ function SummaryChips(): ReactElement {
 
 const styles = StyleSheet.create({
   button: { marginBottom: SPACING.md },
-  titleRow: { flexDirection: 'row', alignItems: 'baseline', gap: SPACING.sm, marginBottom: 2 },
+  titleRow: { flexDirection: 'row', gap: SPACING.sm, marginBottom: 2 },
   title: { flex: 1 },
   chips: { flexDirection: 'row', flexWrap: 'wrap', gap: 6, marginTop: 10 },
 });

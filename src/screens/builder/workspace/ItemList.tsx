@@ -16,8 +16,6 @@ import { SectionHeader } from './SectionHeader';
 import { useScrollTarget } from './useScrollTarget';
 
 const INITIAL_ROW_COUNT = 5;
-/** In viewport heights. */
-const WINDOW_SIZE = 5;
 
 /** Subscribes only to the order of the items. Each row subscribes to its own item. */
 export function ItemList({ pinchGesture }: { pinchGesture: PinchGesture }): ReactElement {
@@ -42,7 +40,6 @@ export function ItemList({ pinchGesture }: { pinchGesture: PinchGesture }): Reac
       onReorder={handleReorder}
       pinchGesture={pinchGesture}
       initialNumToRender={INITIAL_ROW_COUNT}
-      windowSize={WINDOW_SIZE}
       ListHeaderComponent={ListHeader}
       ListEmptyComponent={EmptyForm}
       ListFooterComponent={itemIds.length > 0 ? AppendButton : null}

@@ -13,6 +13,7 @@ import { getSections } from '../../../domain/forms/sections';
 import { useForm } from '../../../hooks/forms/useForm';
 import { useFormState } from '../../../hooks/forms/useFormState';
 import { useBuilder } from '../BuilderContext';
+import { LONG_PRESS_DELAY_MS } from './DraggableList';
 import { DragHandle } from './DragHandle';
 
 interface OutlineRowProps {
@@ -43,6 +44,7 @@ export function OutlineRow({
         accessibilityHint={t('builder.outline.rowHint')}
         onPress={() => showCards(sectionId)}
         onLongPress={canEdit ? onDragStart : undefined}
+        delayLongPress={LONG_PRESS_DELAY_MS}
         style={styles.button}
       >
         <SectionNumber index={index} />

@@ -64,7 +64,7 @@ export function SectionHeader({ pageBreak }: SectionHeaderProps): ReactElement {
             >
               {getItemTitle(pageBreak)}
             </Text>
-            {canEdit && <Icon name="pencil" size={15} />}
+            {canEdit && <Icon name="create-outline" size={17} />}
           </View>
           {Boolean(pageBreak.description) && (
             <Text variant="caption" color="textSecondary" numberOfLines={2}>

@@ -2,7 +2,6 @@ import { type RefObject, useEffect, useRef } from 'react';
 import type { FlatList, FlatListProps } from 'react-native';
 import { useReducedMotion } from 'react-native-reanimated';
 
-import { SPACING } from '../../../config/layout';
 import { useBuilder, useBuilderState } from '../BuilderContext';
 
 const ATTEMPT_INTERVAL_MS = 80;
@@ -20,6 +19,10 @@ export function useScrollTarget(
   const { store } = useBuilder();
   const scrollTargetId = useBuilderState((state) => state.scrollTargetId);
   const index = scrollTargetId === null ? -1 : itemIds.indexOf(scrollTargetId);
+  // The selected row is centred between its neighbours. A section from the outline goes to the top.
+  const viewPosition = useBuilderState((state) =>
+    state.scrollTargetId !== null && state.selectedItemId === state.scrollTargetId ? 0.5 : 0,
+  );
   const animated = !useReducedMotion();
   const hasFailedRef = useRef(false);
 
@@ -29,13 +32,13 @@ export function useScrollTarget(
     }
     const timer = setInterval(() => {
       hasFailedRef.current = false;
-      listRef.current?.scrollToIndex({ index, animated, viewOffset: SPACING.xs });
+      listRef.current?.scrollToIndex({ index, animated, viewPosition });
       if (!hasFailedRef.current) {
         store.setState({ scrollTargetId: null });
       }
     }, ATTEMPT_INTERVAL_MS);
     return () => clearInterval(timer);
-  }, [listRef, store, index, animated]);
+  }, [listRef, store, index, animated, viewPosition]);
 
   return {
     onScrollToIndexFailed: ({ averageItemLength, highestMeasuredFrameIndex }) => {
