@@ -11,7 +11,14 @@ import {
 import { buildGrading } from '../../test/support/gradingBuilders';
 import { getButton, openTab } from '../support/app';
 import { closeSheet } from '../support/builder';
-import { choosePhoto, drawPhoto, getField, openInspector, test } from '../support/inspector';
+import {
+  choosePhoto,
+  drawPhoto,
+  getField,
+  getInspector,
+  openInspector,
+  test,
+} from '../support/inspector';
 import { captureScreen } from './captureScreen';
 
 const IMAGE = { contentUri: 'https://images.example/slide', altText: 'A microscope slide' };
@@ -124,6 +131,6 @@ test('image', async ({ page, openQuiz }) => {
   await page.getByRole('radio', { name: 'Square' }).tap();
   await captureScreen(page, 'inspector-crop');
   await getButton(page, 'Use photo').tap();
-  await expect(getButton(page, 'Replace photo')).toBeEnabled();
+  await expect(getInspector(page).getByRole('img').last()).toHaveJSProperty('naturalWidth', 600);
   await captureScreen(page, 'inspector-image');
 });

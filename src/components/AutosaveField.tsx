@@ -1,8 +1,12 @@
 import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
 
 import { normalizeLine, normalizeParagraph, splitLines } from '../domain/text';
 import { type TextDraftOptions, useTextDraft } from '../hooks/useTextDraft';
 import { TextField, type TextFieldProps } from './TextField';
+
+/** Google documents no limit. This one stops an accidental paste of a whole document. */
+const MAX_TEXT_LENGTH = 50_000;
 
 export interface AutosaveFieldProps
   extends
@@ -28,13 +32,21 @@ export function AutosaveField({
   selectTextOnFocus = false,
   ...fieldProps
 }: AutosaveFieldProps): ReactElement {
+  const { t } = useTranslation();
   const normalizeText = kind === 'line' ? normalizeLine : normalizeParagraph;
-  const draft = useTextDraft({ value, onSave, normalizeText, getErrorMessage });
+  const draft = useTextDraft({ value, onSave, normalizeText, getErrorMessage: validateText });
+
+  function validateText(text: string): string | undefined {
+    const lengthError =
+      text.length > MAX_TEXT_LENGTH ? t('inspector.tooLong', { max: MAX_TEXT_LENGTH }) : undefined;
+    return getErrorMessage?.(text) ?? lengthError;
+  }
 
   function handleChangeText(text: string): void {
     const lines = splitLines(text);
     // A stored value can already have line breaks, which are not a paste.
-    if (onPasteLines && lines.length > Math.max(1, splitLines(draft.text).length)) {
+    const hasNewLines = lines.length > Math.max(1, splitLines(draft.text).length);
+    if (onPasteLines && hasNewLines && lines.every((line) => line.length <= MAX_TEXT_LENGTH)) {
       draft.discardDraft();
       onPasteLines(lines);
     } else {

@@ -16,7 +16,9 @@ export interface DateTimeFieldProps {
 }
 
 /** The system picker, shown while mounted: a dialog on Android, and inline on iOS. */
-export const DateTimeField = Platform.OS === 'android' ? DialogPicker : InlinePicker;
+export function DateTimeField(props: DateTimeFieldProps): ReactElement {
+  return Platform.OS === 'android' ? <DialogPicker {...props} /> : <InlinePicker {...props} />;
+}
 
 function InlinePicker({
   mode,
@@ -25,6 +27,8 @@ function InlinePicker({
   colorScheme,
   onChange,
 }: DateTimeFieldProps): ReactElement {
+  // iOS reports only changes, so the value that it starts with could not otherwise be chosen.
+  useMountEffect(() => onChange(value));
   return (
     <DateTimePicker
       accessibilityLabel={label}
@@ -41,7 +45,7 @@ function InlinePicker({
 
 /** The library's component resets the dialog on each render, so this uses its imperative API. */
 function DialogPicker({ mode, value, onChange, onClose }: DateTimeFieldProps): null {
-  const openDialog = useEffectEvent(() =>
+  useMountEffect(() =>
     DateTimePickerAndroid.open({
       mode,
       value,
@@ -52,10 +56,14 @@ function DialogPicker({ mode, value, onChange, onClose }: DateTimeFieldProps): n
       onDismiss: onClose,
     }),
   );
-  useEffect(() => {
-    openDialog();
-  }, []);
   return null;
+}
+
+function useMountEffect(onMount: () => void): void {
+  const handleMount = useEffectEvent(onMount);
+  useEffect(() => {
+    handleMount();
+  }, []);
 }
 
 const styles = StyleSheet.create({

@@ -12,6 +12,8 @@ import { ItemActions } from './ItemActions';
 import { QuestionInspector } from './QuestionInspector';
 import { useInspectedItem } from './useInspectedItem';
 
+const QUESTION_SHEET_HEIGHT = 710;
+
 interface InspectorSheetProps extends InspectorProps {
   control: SheetControl;
 }
@@ -29,7 +31,8 @@ export function InspectorSheet({ control, ...props }: InspectorSheetProps): Reac
       control={control}
       title={t(`common.itemType.${itemType}`)}
       leading={<ItemTypeIcon itemType={itemType} />}
-      // At full height, the tabs stay in place while the content below them changes.
+      maxHeight={hasTabs ? QUESTION_SHEET_HEIGHT : undefined}
+      // At a fixed height, the tabs stay in place while the content below them changes.
       layout={hasTabs ? 'fill' : 'scroll'}
       footer={<ItemActions item={item} {...props} />}
     >

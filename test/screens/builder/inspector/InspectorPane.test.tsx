@@ -90,6 +90,15 @@ it('reports a duplicate option whose field unmounts without a blur', async () =>
   expect(getState().pendingOps).toEqual([]);
 });
 
+it('refuses an oversized paste and keeps the title', async () => {
+  const { getState } = await renderInspector();
+
+  fireEvent.changeText(screen.getByLabelText('Question title'), 'a'.repeat(50_001));
+
+  expect(screen.getByText('This can have up to 50,000 characters.')).toBeOnTheScreen();
+  expect(getState().pendingOps).toEqual([]);
+});
+
 it('adds no option when Return is pressed on an invalid one', async () => {
   const { getItem } = await renderInspector();
   await typeText('Option 3', 'A');
