@@ -38,11 +38,11 @@ test('a refused registration shows its cause and can be retried', async ({
 }) => {
   await addForm(google, email);
   await openShareTab(page);
-  await google.addFault(email, { method: 'forms.responses.list', effect: 404, count: 100 });
+  await google.addFault(email, { method: 'forms.responses.list', effect: 403, count: 100 });
 
   await getSwitch(page, 'Response alerts').tap();
 
-  await expect(page.getByText('This form was deleted or is no longer shared')).toBeVisible();
+  await expect(page.getByText('Your account is not allowed to do this')).toBeVisible();
   await expect(getSwitch(page, 'Response alerts')).not.toBeChecked();
   await google.clearFaults(email);
   await getButton(page, 'Try again').tap();
