@@ -58,6 +58,10 @@ export class ControlClient {
     return this.sendCommand('revokeGrant', { email });
   }
 
+  revokeScopes(email: string, scopes: readonly string[]): Promise<void> {
+    return this.sendCommand('revokeScopes', { email, scopes });
+  }
+
   /** Gives consent without a browser, and returns the callback URL. */
   approveAuthorization(authorizationUrl: string, consent: ConsentInput): Promise<string> {
     return this.sendCommand('approveAuthorization', { authorizationUrl, ...consent });

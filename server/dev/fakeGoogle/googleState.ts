@@ -27,6 +27,9 @@ export interface GoogleState extends GoogleConfig {
   refreshTokens: Map<string, Grant>;
 }
 
+// Generating an RSA key is slow, so the instances of one process share one.
+const SIGNING_KEY = createSigningKey();
+
 export function createGoogleState(config: GoogleConfig): GoogleState {
   // Ids must differ between instances, because a device's cache outlives a restart.
   const random = createSeededRandom(randomUUID());
@@ -34,7 +37,7 @@ export function createGoogleState(config: GoogleConfig): GoogleState {
   return {
     ...config,
     random,
-    signingKey: createSigningKey(),
+    signingKey: SIGNING_KEY,
     model: createFormsModel({
       origin: config.url,
       random,

@@ -45,6 +45,18 @@ describe('forms.setPublishSettings', () => {
       status: 400,
     });
   });
+
+  it.each(['publishState', 'publish_state', '*'])('accepts updateMask %s', async (updateMask) => {
+    const { forms, formId } = await createUserWithForm({ isPublished: false });
+    const publishSettings = { publishState: { isPublished: true, isAcceptingResponses: true } };
+
+    const { data } = await forms.setPublishSettings({
+      formId,
+      requestBody: { publishSettings, updateMask },
+    });
+
+    expect(data.publishSettings).toEqual(publishSettings);
+  });
 });
 
 describe('access', () => {

@@ -129,6 +129,21 @@ describe('consent page', () => {
   });
 });
 
+describe('the refresh token limit', () => {
+  it("invalidates an account's oldest token at the 101st", async () => {
+    const { email } = await control.createAccount();
+    const { refreshToken } = await control.issueTokens(email, ['drive.file']);
+    const oldestClient = createOAuthClient();
+    oldestClient.setCredentials({ refresh_token: refreshToken });
+
+    for (let tokenCount = 1; tokenCount <= 100; tokenCount += 1) {
+      await control.issueTokens(email, ['drive.file']);
+    }
+
+    await expect(oldestClient.refreshAccessToken()).rejects.toMatchObject(INVALID_GRANT);
+  });
+});
+
 describe('picker', () => {
   it('extends drive.file to the picked file for existing tokens', async () => {
     const { email, drive, formId } = await createUserWithForm({ isAppAuthorized: false });

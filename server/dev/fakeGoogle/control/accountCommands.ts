@@ -4,7 +4,13 @@ import { createAccount, getAccount } from '../accounts';
 import { parseAuthorizationRequest } from '../oauth/authorizationRequest';
 import { approveAuthorization, denyAuthorization } from '../oauth/consent';
 import { expandScopeName } from '../oauth/scopes';
-import { deleteTokens, issueAccessToken, issueRefreshToken, revokeGrant } from '../oauth/tokens';
+import {
+  deleteTokens,
+  issueAccessToken,
+  issueRefreshToken,
+  revokeGrant,
+  revokeScopes,
+} from '../oauth/tokens';
 import { addSampleForms } from '../samples/addSampleForms';
 import {
   accountSettingsSchema,
@@ -55,6 +61,11 @@ export const ACCOUNT_COMMANDS: Record<string, Command> = {
   }),
 
   revokeGrant: defineAccountCommand({}, ({ state, account }) => revokeGrant(state, account)),
+
+  revokeScopes: defineAccountCommand(
+    { scopes: z.array(z.string()) },
+    ({ state, account, scopes }) => revokeScopes(state, account, scopes.map(expandScopeName)),
+  ),
 
   approveAuthorization: defineCommand(
     consentSchema.extend(authorizationSchema.shape),

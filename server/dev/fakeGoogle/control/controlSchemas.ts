@@ -17,10 +17,14 @@ export const newAccountSchema = defineMessage({
 export const accountSettingsSchema = defineMessage({
   latencyMs: z.int().nonnegative(),
   modifiedTimeLagMs: z.int().nonnegative(),
+  /** `files.list` omits a file for this long after its creation. */
+  fileListLagMs: z.int().nonnegative(),
   responsesPageSize: z.int().positive(),
   filesPageSize: z.int().positive(),
   permissionsPageSize: z.int().positive(),
   isQuotaEnforced: z.boolean(),
+  /** New forms collect verified e-mail addresses, and only this domain can respond to them. */
+  workspaceDomain: z.string(),
 });
 
 export const faultSchema = z.strictObject({

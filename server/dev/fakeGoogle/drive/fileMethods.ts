@@ -39,7 +39,9 @@ export function listFiles({ state, grant, query }: ApiCall): object {
     Number(query.pageSize ?? 0) <= MAX_PAGE_SIZE,
     `pageSize must be at most ${MAX_PAGE_SIZE}`,
   );
+  const { fileListLagMs } = account.settings;
   const files = listAccessibleFiles(state, account)
+    .filter((file) => !fileListLagMs || Date.parse(file.createdTime) + fileListLagMs <= Date.now())
     .filter((file) => coversFile(grant, 'drive.files.list', file.formId))
     .filter((file) => includesSharedDrives || !file.isInSharedDrive)
     .map((file) => buildFileResource(state, file, account))

@@ -27,6 +27,14 @@ export function buildUserPermission(email: string, role: Permission['role']): Pe
   return { id: getPermissionId(email), type: 'user', role, emailAddress: email.toLowerCase() };
 }
 
+function buildDefaultResponderPermission({ settings }: Account): Permission {
+  const domain = settings.workspaceDomain;
+  const access = { role: 'reader', view: 'published' } as const;
+  return domain
+    ? { id: getPermissionId(domain), type: 'domain', domain, ...access }
+    : { id: ANYONE_PERMISSION_ID, type: 'anyone', ...access };
+}
+
 export function addFormFile(
   state: GoogleState,
   creator: Account,
@@ -42,7 +50,7 @@ export function addFormFile(
     permissions: [
       // A file in a shared drive has no owner.
       buildUserPermission(creator.email, isInSharedDrive ? 'organizer' : 'owner'),
-      { id: ANYONE_PERMISSION_ID, type: 'anyone', role: 'reader', view: 'published' },
+      buildDefaultResponderPermission(creator),
     ],
     responsesById: new Map(),
     watches: [],

@@ -18,6 +18,9 @@ function createForm({ state, grant, query, body }: ApiCall): Form {
     'Only info.title can be set when creating a form. To add items and change settings, use batchUpdate.',
   );
   const { formId } = state.model.createForm(info);
+  if (grant.account.settings.workspaceDomain) {
+    state.model.getRecord(formId).content.settings = { emailCollectionType: 'VERIFIED' };
+  }
   if (query.unpublished !== 'true') {
     const publishState = { isPublished: true, isAcceptingResponses: true };
     state.model.setPublishSettings(formId, { publishSettings: { publishState } });

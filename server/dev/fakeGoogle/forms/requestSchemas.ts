@@ -28,7 +28,7 @@ export const batchUpdateBodySchema = defineMessage({
 
 export const publishSettingsBodySchema = defineMessage({
   publishSettings: publishSettingsSchema,
-  updateMask: z.enum(['publishState', '*']),
+  updateMask: z.enum(['publishState', 'publish_state', '*']),
 });
 
 export type Location = z.infer<typeof locationSchema>;

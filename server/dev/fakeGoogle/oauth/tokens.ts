@@ -5,6 +5,7 @@ import type { GoogleState } from '../googleState';
 import type { AuthorizationRequest } from './authorizationRequest';
 
 export const ACCESS_TOKEN_LIFETIME_SECONDS = 3_599;
+export const MAX_REFRESH_TOKEN_COUNT = 100;
 const AUTHORIZATION_CODE_LIFETIME_MS = 10 * 60_000;
 
 export interface Grant {
@@ -47,7 +48,12 @@ export function issueAccessToken(state: GoogleState, grant: Grant): string {
   return storeToken(state.accessTokens, 'access.', { ...grant, expiresAtMs });
 }
 
+/** At the account's limit, a new refresh token invalidates the oldest one. */
 export function issueRefreshToken(state: GoogleState, grant: Grant): string {
+  const entries = [...state.refreshTokens].filter(([, { account }]) => account === grant.account);
+  for (const [token] of entries.slice(0, 1 - MAX_REFRESH_TOKEN_COUNT)) {
+    state.refreshTokens.delete(token);
+  }
   return storeToken(state.refreshTokens, 'refresh.', grant);
 }
 
@@ -55,6 +61,17 @@ export function deleteTokens(grantsByToken: Map<string, Grant>, account: Account
   for (const [token, grant] of grantsByToken) {
     if (grant.account === account) {
       grantsByToken.delete(token);
+    }
+  }
+}
+
+/** Removes `scopes` from the account's refresh tokens, and expires its access tokens. */
+export function revokeScopes(state: GoogleState, account: Account, scopes: string[]): void {
+  deleteTokens(state.accessTokens, account);
+  scopes.forEach((scope) => account.grantedScopes.delete(scope));
+  for (const grant of state.refreshTokens.values()) {
+    if (grant.account === account) {
+      grant.scopes = grant.scopes.filter((scope) => !scopes.includes(scope));
     }
   }
 }
