@@ -14,6 +14,7 @@ import { createHealthRouter } from './health/healthRouter';
 import { ApiError } from './http/apiError';
 import { limitBodySize, limitJsonStructure } from './http/bodyLimits';
 import type { AppEnv } from './http/createRouter';
+import { limitBytesInFlight } from './http/limitBytesInFlight';
 import { limitRequestRate } from './http/limitRequestRate';
 import { logRequests } from './http/logRequests';
 import { sendError } from './http/sendError';
@@ -83,6 +84,7 @@ export function createApp(dependencies: AppDependencies): Application {
 
   app
     .use(requireSession())
+    .use(batchPath, limitBytesInFlight(settings.MAX_BATCH_BODY_BYTES))
     .use(batchPath, limitBodySize(settings.MAX_BATCH_BODY_BYTES), limitJsonStructure(settings))
     .route('/', createSessionRouter(sessionDependencies))
     .route('/', createFormRouter({ imageStore, maxImageBytes: settings.MAX_IMAGE_BYTES }))

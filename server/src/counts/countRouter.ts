@@ -6,7 +6,7 @@ import type { CountServices } from './countServices';
 import type { UserSession } from './formKey';
 import { listResponsePage } from './listResponsePage';
 
-function toUserSession({ sessionId, account }: Session): UserSession {
+function convertToUserSession({ sessionId, account }: Session): UserSession {
   return { sessionId, userSub: account.sub };
 }
 
@@ -15,7 +15,7 @@ export function createCountRouter(services: CountServices): AuthenticatedRouter 
   const router = createAuthenticatedRouter();
 
   router.openapi(routes.createRegistrationRoute, async (context) => {
-    const session = toUserSession(context.var.session);
+    const session = convertToUserSession(context.var.session);
     const registration = await registrationService.registerForm(session, context.req.valid('json'));
     return context.json(registration, 200);
   });
@@ -27,20 +27,20 @@ export function createCountRouter(services: CountServices): AuthenticatedRouter 
   });
 
   router.openapi(routes.pollCountsRoute, async (context) => {
-    const session = toUserSession(context.var.session);
+    const session = convertToUserSession(context.var.session);
     const counts = await pollCounts(services, session, context.req.valid('json'));
     return context.json({ counts }, 200);
   });
 
   router.openapi(routes.getResponseCountRoute, async (context) => {
-    const form = { ...toUserSession(context.var.session), ...context.req.valid('param') };
+    const form = { ...convertToUserSession(context.var.session), ...context.req.valid('param') };
     const { responses, checkedAt } = await scheduler.checkFormNow(form);
     const count = { total: responses.length, checkedAt: new Date(checkedAt).toISOString() };
     return context.json(count, 200);
   });
 
   router.openapi(routes.listResponsesRoute, async (context) => {
-    const form = { ...toUserSession(context.var.session), ...context.req.valid('param') };
+    const form = { ...convertToUserSession(context.var.session), ...context.req.valid('param') };
     const page = await budget.runCall({ userSub: form.userSub, priority: 'interactive' }, () =>
       listResponsePage(context.var.google, form.formId, context.req.valid('query')),
     );

@@ -4,11 +4,11 @@ import type { Database } from '../db/openDatabase';
 import { CallBudget } from './budget/callBudget';
 import { CheckScheduler } from './checks/checkScheduler';
 import { createResponseLister } from './checks/responseLister';
-import type { TimerClock } from './timerClock';
 import type { CountConfig } from './countConfig';
 import type { FormsGateway } from './formsGateway';
 import { RegistrationService } from './registrations/registrationService';
 import { RegistrationStore } from './registrations/registrationStore';
+import type { TimerClock } from './timerClock';
 import { WatchManager } from './watches/watchManager';
 
 interface CountServiceDependencies {

@@ -2,8 +2,8 @@ import type { drive_v3 } from '@googleapis/drive';
 
 import type { GoogleClients } from '../google/googleClients';
 import { callGoogle } from '../google/googleErrors';
-import { ApiError } from '../http/apiError';
-import { buildNameQuery, buildSearchQuery, FORM_MIME_TYPE } from './driveQuery';
+import { ApiError, hasErrorCode } from '../http/apiError';
+import { buildSearchQuery, FORM_MIME_TYPE, FORMS_QUERY } from './driveQuery';
 import {
   type DriveFile,
   type DriveFilePage,
@@ -15,8 +15,9 @@ const FILE_FIELDS =
   'id,name,mimeType,modifiedTime,trashed,isAppAuthorized,ownedByMe,owners(displayName),capabilities(canEdit)';
 const FILE_PARAMETERS = { fields: FILE_FIELDS, supportsAllDrives: true };
 
+const MAX_PAGE_SIZE = 1000;
 /** Drive cannot filter by isAppAuthorized, so `app` reads its largest page and filters here. */
-const PAGE_SIZE_BY_SOURCE = { app: 1000, all: 50 };
+const PAGE_SIZE_BY_SOURCE = { app: MAX_PAGE_SIZE, all: 50 };
 
 function parseDriveFile(file: drive_v3.Schema$File): DriveFile {
   if (file.mimeType !== FORM_MIME_TYPE) {
@@ -24,7 +25,7 @@ function parseDriveFile(file: drive_v3.Schema$File): DriveFile {
   }
   return driveFileSchema.parse({
     formId: file.id,
-    name: file.name,
+    name: file.name ?? '',
     modifiedTime: file.modifiedTime,
     canEdit: file.capabilities?.canEdit ?? false,
     isAppAuthorized: file.isAppAuthorized ?? false,
@@ -57,18 +58,39 @@ export async function listDriveFiles(
   };
 }
 
-export async function findFormIdByName(
+/** Compares names here, because a query on `name` depends on Drive's search index. */
+export async function findRecentFormId(
   google: GoogleClients,
   name: string,
 ): Promise<string | undefined> {
   const page = await callGoogle(
-    google.drive.files.list({ q: buildNameQuery(name), fields: 'files(id)' }),
+    google.drive.files.list({
+      q: FORMS_QUERY,
+      fields: 'files(id,name)',
+      orderBy: 'modifiedTime desc',
+      pageSize: MAX_PAGE_SIZE,
+    }),
   );
-  return page.files?.[0]?.id ?? undefined;
+  return page.files?.find((file) => file.name === name)?.id ?? undefined;
 }
 
 export async function getDriveFile(google: GoogleClients, fileId: string): Promise<DriveFile> {
   return parseDriveFile(await callGoogle(google.drive.files.get({ ...FILE_PARAMETERS, fileId })));
+}
+
+/** Resolves to undefined if the file does not exist or is outside the session's Drive scopes. */
+export async function findDriveFile(
+  google: GoogleClients,
+  fileId: string,
+): Promise<DriveFile | undefined> {
+  try {
+    return await getDriveFile(google, fileId);
+  } catch (error) {
+    if (hasErrorCode(error, 'not_found', 'file_access_required')) {
+      return undefined;
+    }
+    throw error;
+  }
 }
 
 export async function renameDriveFile(

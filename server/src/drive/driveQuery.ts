@@ -1,13 +1,9 @@
 export const FORM_MIME_TYPE = 'application/vnd.google-apps.form';
 
-const FORMS_QUERY = `mimeType='${FORM_MIME_TYPE}' and trashed=false`;
+export const FORMS_QUERY = `mimeType='${FORM_MIME_TYPE}' and trashed=false`;
 
 function quoteLiteral(text: string): string {
   return `'${text.replace(/['\\]/g, '\\$&')}'`;
-}
-
-export function buildNameQuery(name: string): string {
-  return `${FORMS_QUERY} and name=${quoteLiteral(name)}`;
 }
 
 export function buildSearchQuery(search = ''): string {

@@ -1,5 +1,5 @@
 import { type AuthenticatedRouter, createAuthenticatedRouter } from '../http/createRouter';
-import { createForm } from './createForm';
+import { FormCreator } from './formCreator';
 import {
   batchUpdateRoute,
   createFormRoute,
@@ -12,11 +12,14 @@ import { sendBatch } from './sendBatch';
 import { setPublishState } from './setPublishState';
 
 export function createFormRouter(imageHosting: ImageHosting): AuthenticatedRouter {
+  const formCreator = new FormCreator();
   const router = createAuthenticatedRouter();
 
-  router.openapi(createFormRoute, async (context) =>
-    context.json(await createForm(context.var.google, context.req.valid('json')), 201),
-  );
+  router.openapi(createFormRoute, async (context) => {
+    const { google, session } = context.var;
+    const request = context.req.valid('json');
+    return context.json(await formCreator.createForm(google, session.account.sub, request), 201);
+  });
 
   router.openapi(getFormRoute, async (context) =>
     context.json(await getForm(context.var.google, context.req.valid('param').formId), 200),

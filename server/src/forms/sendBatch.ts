@@ -2,7 +2,8 @@ import type { GoogleClients } from '../google/googleClients';
 import { callGoogle } from '../google/googleErrors';
 import { ApiError, type ErrorCode, hasErrorCode } from '../http/apiError';
 import { getForm } from './getForm';
-import { type BatchRequest, type BatchResult, batchResultSchema } from './schemas/batchSchemas';
+import { parseGoogleForm } from './parseGoogleForm';
+import type { BatchRequest, BatchResult } from './schemas/batchSchemas';
 
 const REJECTION_PATTERN = /^Invalid requests\[(\d+)\][^:]*: (.*)$/s;
 const IMAGE_FETCH_PATTERN = /Failed to fetch image/;
@@ -46,7 +47,15 @@ export async function sendBatch(
     const { writeControl, form } = await callGoogle(
       google.forms.forms.batchUpdate({ formId, requestBody }),
     );
-    return batchResultSchema.parse({ revisionId: writeControl?.requiredRevisionId, form });
+    const revisionId = writeControl?.requiredRevisionId;
+    // form.revisionId is no substitute, because it can include a co-editor's later change.
+    if (!revisionId) {
+      throw new ApiError(
+        'google_unavailable',
+        'Google returned no writeControl.requiredRevisionId',
+      );
+    }
+    return { revisionId, form: form && parseGoogleForm(form) };
   } catch (error) {
     if (!hasErrorCode(error, 'google_rejected')) {
       throw error;

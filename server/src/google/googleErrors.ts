@@ -18,14 +18,21 @@ const requestFailureSchema = z.object({
 /** Drive reports throttling as 403, with reasons such as userRateLimitExceeded. */
 const THROTTLE_REASON_PATTERN = /rate_?limit_?exceeded|dailyLimitExceeded/i;
 
+const ERROR_CODE_BY_FORBIDDEN_REASON = new Map<string, ErrorCode>([
+  ['appNotAuthorizedToFile', 'file_access_required'],
+  ['ACCESS_TOKEN_SCOPE_INSUFFICIENT', 'missing_scope'],
+  ['insufficientPermissions', 'missing_scope'],
+  // The API is disabled in the Cloud project, which says nothing about the user's access.
+  ['SERVICE_DISABLED', 'google_unavailable'],
+  ['accessNotConfigured', 'google_unavailable'],
+]);
+
 function getForbiddenCode(reasons: string[]): ErrorCode {
   if (reasons.some((reason) => THROTTLE_REASON_PATTERN.test(reason))) {
     return 'rate_limited';
   }
-  if (reasons.includes('appNotAuthorizedToFile')) {
-    return 'file_access_required';
-  }
-  return reasons.includes('ACCESS_TOKEN_SCOPE_INSUFFICIENT') ? 'missing_scope' : 'forbidden';
+  const [code] = reasons.flatMap((reason) => ERROR_CODE_BY_FORBIDDEN_REASON.get(reason) ?? []);
+  return code ?? 'forbidden';
 }
 
 function getErrorCode(status: number, reasons: string[]): ErrorCode {

@@ -13,6 +13,7 @@ export interface GoogleGrant {
   accessToken: string;
   accessTokenLifetimeMs: number;
   refreshToken?: string;
+  /** Empty when the reply has no `scope`, which on a refresh means that it is unchanged. */
   scopes: string[];
   /** Absent when the grant has no `openid` scope. */
   user?: { sub: string; name: string };
@@ -22,7 +23,7 @@ const credentialsSchema = z.object({
   access_token: z.string(),
   expiry_date: z.number(),
   refresh_token: z.string().optional(),
-  scope: z.string().default(''),
+  scope: z.string().optional(),
   id_token: z.string().optional(),
 });
 const idTokenClaimsSchema = z.object({ sub: z.string(), name: z.string().default('') });
@@ -61,7 +62,7 @@ function parseGrant(credentials: unknown): GoogleGrant {
     // The library derives expiry_date from the system time.
     accessTokenLifetimeMs: tokens.expiry_date - Date.now(),
     refreshToken: tokens.refresh_token,
-    scopes: tokens.scope.split(' '),
+    scopes: tokens.scope?.split(' ') ?? [],
     // The ID token comes straight from Google over TLS, which replaces the signature check
     // (OpenID Connect Core 3.1.3.7).
     user: tokens.id_token ? idTokenClaimsSchema.parse(decodeJwt(tokens.id_token)) : undefined,

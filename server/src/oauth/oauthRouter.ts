@@ -16,6 +16,7 @@ import { authorizeRoute, callbackRoute } from './oauthRoutes';
 import { signState, verifyState } from './oauthState';
 
 const SIGN_IN_SCOPES = [...IDENTITY_SCOPES, ...EDIT_SCOPES];
+const SESSION_GRANT_PARAMETERS = { access_type: 'offline', include_granted_scopes: true };
 
 function getAccessParameters(
   access: 'signIn' | 'browse' | 'pickFile',
@@ -23,11 +24,12 @@ function getAccessParameters(
 ): GenerateAuthUrlOpts {
   switch (access) {
     case 'signIn':
-      return { scope: SIGN_IN_SCOPES, include_granted_scopes: true };
+      return { ...SESSION_GRANT_PARAMETERS, scope: SIGN_IN_SCOPES };
     case 'browse':
-      return { scope: [...SIGN_IN_SCOPES, ...BROWSE_SCOPES], include_granted_scopes: true };
+      return { ...SESSION_GRANT_PARAMETERS, scope: [...SIGN_IN_SCOPES, ...BROWSE_SCOPES] };
     case 'pickFile':
-      // Google opens its picker only if drive.file is the sole scope.
+      // Google opens its picker only if drive.file is the sole scope. No refresh token is
+      // requested: Google keeps 100 per user, and would evict the session's to make room.
       return {
         scope: DRIVE_FILE_SCOPE,
         trigger_onepick: true,
@@ -51,8 +53,7 @@ export function createOAuthRouter(dependencies: AppDependencies): PublicRouter {
     const consentUrl = createOAuthClient(dependencies).generateAuthUrl({
       ...getAccessParameters(query.access, query.form_id),
       ...(query.login_hint && { login_hint: query.login_hint }),
-      // Without both of these, a second sign-in gets no refresh token.
-      access_type: 'offline',
+      // Without it, a second sign-in gets no refresh token and the picker does not open.
       prompt: 'consent',
       code_challenge: query.code_challenge,
       code_challenge_method: CodeChallengeMethod.S256,

@@ -1,8 +1,8 @@
-import { getDriveFile } from '../drive/driveFiles';
+import { findDriveFile } from '../drive/driveFiles';
 import { createGoogleClients, type GoogleClients } from '../google/googleClients';
 import type { GoogleEndpoints } from '../google/googleEndpoints';
 import { callGoogle } from '../google/googleErrors';
-import { ApiError, hasErrorCode } from '../http/apiError';
+import { ApiError } from '../http/apiError';
 import type { GoogleGrant } from '../oauth/googleOAuth';
 
 /** Users can untick scopes on Google's consent page. */
@@ -10,17 +10,6 @@ export function assertScopesGranted(grant: GoogleGrant, requiredScopes: string[]
   const missingScopes = requiredScopes.filter((scope) => !grant.scopes.includes(scope));
   if (missingScopes.length > 0) {
     throw new ApiError('missing_scope', `Scopes not granted: ${missingScopes.join(', ')}`);
-  }
-}
-
-async function hasFileAccess(google: GoogleClients, formId: string): Promise<boolean> {
-  try {
-    return (await getDriveFile(google, formId)).isAppAuthorized;
-  } catch (error) {
-    if (hasErrorCode(error, 'not_found', 'file_access_required')) {
-      return false;
-    }
-    throw error;
   }
 }
 
@@ -39,7 +28,7 @@ export async function assertFilePicked(
   pickerGrant: GoogleGrant,
   formId: string,
 ): Promise<void> {
-  if (await hasFileAccess(google, formId)) {
+  if ((await findDriveFile(google, formId))?.isAppAuthorized) {
     return;
   }
   const getAccessToken = (): Promise<string> => Promise.resolve(pickerGrant.accessToken);

@@ -2,7 +2,7 @@ import type { MiddlewareHandler } from 'hono';
 
 import { ApiError } from '../http/apiError';
 import type { AppEnv } from '../http/createRouter';
-import type { SessionDependencies } from './sessionRouters';
+import type { SessionDependencies } from './sessionDependencies';
 
 const BEARER_HEADER_PATTERN = /^Bearer +(\S+)$/i;
 

@@ -1,4 +1,3 @@
-import type { AppDependencies } from '../appDependencies';
 import { BROWSE_SCOPES, EDIT_SCOPES } from '../google/googleScopes';
 import { ApiError } from '../http/apiError';
 import {
@@ -8,21 +7,14 @@ import {
   type PublicRouter,
 } from '../http/createRouter';
 import { createOAuthClient, exchangeCode } from '../oauth/googleOAuth';
-import type { GoogleCredentials } from './googleCredentials';
 import { assertFilePicked, assertScopesGranted } from './grantChecks';
+import type { SessionDependencies } from './sessionDependencies';
 import {
   createGrantRoute,
   createSessionRoute,
   deleteSessionRoute,
   getSessionRoute,
 } from './sessionRoutes';
-import type { SessionStore } from './sessionStore';
-
-export interface SessionDependencies extends AppDependencies {
-  sessionStore: SessionStore;
-  credentials: GoogleCredentials;
-  endSession: (sessionId: string) => Promise<void>;
-}
 
 export function createSignInRouter(dependencies: SessionDependencies): PublicRouter {
   const { settings, sessionStore, credentials } = dependencies;
@@ -73,7 +65,7 @@ export function createSessionRouter(dependencies: SessionDependencies): Authenti
     }
     assertScopesGranted(grant, [...EDIT_SCOPES, ...BROWSE_SCOPES]);
     const storedGrant = await credentials.adoptGrant(grant);
-    const { account } = sessionStore.replaceGrant(session.sessionId, storedGrant);
+    const { account } = sessionStore.updateGrant(session.sessionId, storedGrant);
     return context.json({ account }, 200);
   });
 

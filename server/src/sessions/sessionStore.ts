@@ -17,7 +17,7 @@ export interface SessionStore {
   createSession(grant: StoredGrant): { token: string; session: Session };
   /** Returns the unexpired session of `token`, and postpones its idle expiry. */
   resumeSession(token: string): Session | undefined;
-  replaceGrant(sessionId: string, grant: StoredGrant): Session;
+  updateGrant(sessionId: string, grant: Partial<StoredGrant>): Session;
   getEncryptedRefreshToken(sessionId: string): string;
   listExpiredSessionIds(): string[];
   deleteSession(sessionId: string): void;
@@ -90,7 +90,7 @@ export function createSessionStore({ database, settings, clock }: AppDependencie
       return convertToSession(row);
     },
 
-    replaceGrant: (sessionId, grant) => convertToSession(updateRow(sessionId, grant)),
+    updateGrant: (sessionId, grant) => convertToSession(updateRow(sessionId, grant)),
 
     getEncryptedRefreshToken(sessionId) {
       const row = database.select().from(sessions).where(eq(sessions.sessionId, sessionId)).get();

@@ -1,4 +1,4 @@
-import type { SessionDependencies } from './sessionRouters';
+import type { SessionDependencies } from './sessionDependencies';
 
 export interface SessionSweeper {
   start(): void;
@@ -11,7 +11,7 @@ const SWEEP_INTERVAL_MS = 60 * 60_000;
 export function createSessionSweeper(dependencies: SessionDependencies): SessionSweeper {
   const { sessionStore, endSession, logger } = dependencies;
   let isStopped = false;
-  let currentSweep: Promise<void> | undefined;
+  let lastSweep = Promise.resolve();
   let timer: NodeJS.Timeout | undefined;
 
   async function sweepSessions(): Promise<void> {
@@ -25,7 +25,7 @@ export function createSessionSweeper(dependencies: SessionDependencies): Session
 
   function startSweep(): void {
     timer = setTimeout(startSweep, SWEEP_INTERVAL_MS);
-    currentSweep = sweepSessions().catch((error: unknown) => {
+    lastSweep = lastSweep.then(sweepSessions).catch((error: unknown) => {
       logger.error({ error }, 'Session sweep failed');
     });
   }
@@ -35,7 +35,7 @@ export function createSessionSweeper(dependencies: SessionDependencies): Session
     async stop() {
       isStopped = true;
       clearTimeout(timer);
-      await currentSweep;
+      await lastSweep;
     },
   };
 }

@@ -55,6 +55,24 @@ export async function setResponderAccess(
   return summarizeSharing(await getFileAccess(google, formId));
 }
 
+/** Drive gives a copy the account's default responders, who can be more than the source allows. */
+export async function copyResponderRestriction(
+  google: GoogleClients,
+  sourcePermissions: Permission[],
+  copyFormId: string,
+): Promise<void> {
+  if (findResponderPermission(sourcePermissions, 'anyone')) {
+    return;
+  }
+  const { permissions } = await getFileAccess(google, copyFormId);
+  for (const granteeType of ['anyone', 'domain'] as const) {
+    const permissionId = findResponderPermission(permissions, granteeType)?.id;
+    if (permissionId && !findResponderPermission(sourcePermissions, granteeType)) {
+      await deletePermission(google, copyFormId, permissionId);
+    }
+  }
+}
+
 /** An existing editor is returned unchanged, so a retry sends no second e-mail. */
 export async function addEditor(
   google: GoogleClients,

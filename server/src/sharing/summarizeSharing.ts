@@ -4,6 +4,9 @@ import { type Editor, editorSchema, type Sharing } from './sharingSchemas';
 /** `organizer` and `fileOrganizer` are the roles above `writer` in a shared drive. */
 const EDITOR_ROLES = ['owner', 'organizer', 'fileOrganizer', 'writer'];
 
+/** A grantee type that Drive adds is listed as a group. */
+const granteeTypeSchema = editorSchema.shape.granteeType.catch('group');
+
 export function findResponderPermission(
   permissions: Permission[],
   granteeType: 'anyone' | 'domain',
@@ -18,7 +21,7 @@ export function parseEditor(permission: Permission): Editor {
     permissionId: permission.id,
     email: permission.emailAddress,
     displayName: permission.displayName ?? permission.domain,
-    granteeType: permission.type,
+    granteeType: granteeTypeSchema.parse(permission.type),
     role: isOwner ? 'owner' : 'writer',
     isRemovable: !isOwner && !isInherited,
   });

@@ -1,9 +1,9 @@
 import { describe, expect, it } from 'vitest';
 
+import type { ErrorCode } from '../../src/http/apiError';
 import { getIntervals } from './support/callStatistics';
 import { CountSimulation } from './support/countSimulation';
 import { HOUR_MS, MINUTE_MS, SECOND_MS } from './support/simulatedClock';
-import type { ErrorCode } from '../../src/http/apiError';
 
 async function setUpFailingForm(errorCode: ErrorCode) {
   const simulation = new CountSimulation();

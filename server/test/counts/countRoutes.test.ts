@@ -153,7 +153,8 @@ describe('GET /forms/{formId}/responses', () => {
   });
 
   it('returns whole responses submitted at or after submittedSince', async () => {
-    const { google, user, formId } = await setUpForm(3);
+    const { google, user, formId } = await setUpForm(0);
+    await google.generateResponses(formId, 3, { submittedAt: '2020-01-01T00:00:00Z' });
     const response = await google.submitResponse(formId);
 
     const reply = await user.get(
@@ -172,6 +173,17 @@ describe('GET /forms/{formId}/responses', () => {
       'invalid_request',
     );
   });
+
+  it.each([403, 404] as const)(
+    'asks for the Browse scopes when a form outside drive.file answers %i',
+    async (effect) => {
+      const { google, user } = await setUpForm(0);
+      const { formId } = await user.importForm('Older form');
+      await google.addFault(user.email, { method: 'forms.responses.list', effect });
+
+      expectError(await user.get(`/forms/${formId}/responses`), 403, 'missing_scope');
+    },
+  );
 
   it('shares the budget with counts', async () => {
     const { user, formId } = await setUpForm(1, { RESPONSE_LISTS_PER_USER_PER_MINUTE: '10' });

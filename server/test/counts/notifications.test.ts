@@ -10,7 +10,6 @@ import { expectError, startTestStack } from '../support/testStack';
 import { SECOND_MS } from './support/simulatedClock';
 
 const { topicName, serviceAccountEmail } = CLOUD_PROJECT;
-const pollOptions = { timeout: 10 * SECOND_MS };
 
 async function setUpWatchedForm() {
   const stack = await startTestStack({
@@ -24,7 +23,7 @@ async function setUpWatchedForm() {
   await registerForm();
   const listWatchedRows = () =>
     stack.database.all('select * from push_registrations where watch_id is not null');
-  await expect.poll(listWatchedRows, pollOptions).toHaveLength(1);
+  await expect.poll(listWatchedRows).toHaveLength(1);
   return { stack, user, formId, registerForm };
 }
 
@@ -37,9 +36,7 @@ describe('a watched form', () => {
 
     const pollCounts = () =>
       user.post('/counts/poll', { installationId: 'phone', liveFormIds: [] });
-    await expect
-      .poll(pollCounts, pollOptions)
-      .toMatchObject({ body: { counts: [{ receivedCount: 1 }] } });
+    await expect.poll(pollCounts).toMatchObject({ body: { counts: [{ receivedCount: 1 }] } });
   });
 
   it('has its watch renewed by a repeated registration', async () => {
@@ -48,7 +45,7 @@ describe('a watched form', () => {
     await registerForm();
 
     await expect
-      .poll(() => stack.google.listRequests(user.email), pollOptions)
+      .poll(() => stack.google.listRequests(user.email))
       .toContainEqual(expect.objectContaining({ method: 'forms.watches.renew', status: 200 }));
   });
 

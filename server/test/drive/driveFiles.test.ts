@@ -108,6 +108,11 @@ describe('/drive/files/{formId}', () => {
 });
 
 describe('POST /drive/files/{formId}/copy', () => {
+  async function getResponderAccessOfCopy(formId: string) {
+    const { body: copy } = await user.post(`/drive/files/${formId}/copy`, { name: 'Copy' });
+    return (await user.get(`/forms/${copy.formId}/sharing`)).body.responderAccess;
+  }
+
   it('copies the questions to a new form', async () => {
     const form = await user.createForm();
     await user.sendBatch(form, [buildQuestionRequest('Name')]);
@@ -125,11 +130,22 @@ describe('POST /drive/files/{formId}/copy', () => {
     const { formId } = await user.createForm();
     await user.put(`/forms/${formId}/responder-access`, { isOpenToAnyone });
 
-    const { body: copy } = await user.post(`/drive/files/${formId}/copy`, { name: 'Copy' });
+    expect(await getResponderAccessOfCopy(formId)).toBe(expectedAccess);
+  });
 
-    expect((await user.get(`/forms/${copy.formId}/sharing`)).body.responderAccess).toBe(
-      expectedAccess,
-    );
+  it("keeps a Workspace form's domain responders on the copy", async () => {
+    await stack.google.configureAccount(user.email, { workspaceDomain: 'example.org' });
+    const { formId } = await user.createForm();
+
+    expect(await getResponderAccessOfCopy(formId)).toBe('domain');
+  });
+
+  it('does not open the copy of a restricted Workspace form to the domain', async () => {
+    await stack.google.configureAccount(user.email, { workspaceDomain: 'example.org' });
+    const { formId } = await user.createForm();
+    await stack.google.unshareForm(formId, 'example.org');
+
+    expect(await getResponderAccessOfCopy(formId)).toBe('restricted');
   });
 
   it('asks for the picker when the app did not create the form', async () => {

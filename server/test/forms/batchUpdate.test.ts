@@ -1,5 +1,6 @@
-import { assert, beforeEach, describe, expect, it } from 'vitest';
+import { assert, beforeEach, describe, expect, it, vi } from 'vitest';
 
+import { FormsModel } from '../../dev/fakeGoogle/forms/formsModel';
 import { buildImageRequest, buildQuestionRequest, PNG_BASE64 } from '../support/batchRequests';
 import { expectError, startTestStack, type TestStack, type TestUser } from '../support/testStack';
 
@@ -85,6 +86,21 @@ describe('POST /forms/{formId}/batch-update', () => {
   ])('refuses %s without calling Google', async (_description, requests) => {
     expectError(await user.sendBatch(form, requests), 400, 'invalid_request');
     expect(await user.listGoogleCalls()).toEqual([]);
+  });
+
+  it('refuses an empty requiredRevisionId, which Google could read as no check', async () => {
+    const reply = await user.sendBatch({ ...form, revisionId: '' }, [buildQuestionRequest('Name')]);
+
+    expectError(reply, 400, 'invalid_request');
+  });
+
+  it('reports a reply with no revision as a lost reply', async () => {
+    const batchUpdate = vi.spyOn(FormsModel.prototype, 'batchUpdate');
+    batchUpdate.mockReturnValueOnce({ replies: [{}], writeControl: { requiredRevisionId: '' } });
+
+    const reply = await user.sendBatch(form, [buildQuestionRequest('Name')]);
+
+    expectError(reply, 502, 'google_unavailable');
   });
 });
 

@@ -1,4 +1,4 @@
-import { describe, expect, it } from 'vitest';
+import { describe, expect, it, vi } from 'vitest';
 
 import { createApiClient } from '../support/apiClient';
 import { buildImageRequest, buildQuestionRequest, PNG_BASE64 } from '../support/batchRequests';
@@ -74,6 +74,50 @@ describe('request validation', () => {
       expectError(await user.get(`/forms/${formId}`), 400, 'invalid_request');
     },
   );
+});
+
+describe('batches in flight', () => {
+  /** Leaves four batches of unknown size, which count as full-size ones, waiting for Google. */
+  async function startHungBatches() {
+    const { createUser, google } = await startTestStack();
+    const user = await createUser();
+    const form = await user.createForm();
+    await google.clearRequests(user.email);
+    await google.addFault(user.email, { method: 'forms.batchUpdate', effect: 'hang', count: 4 });
+    const sendBatch = () => user.sendBatch(form, [buildQuestionRequest('Name')]);
+    const deadline = new AbortController();
+    const createDeadline = vi.spyOn(AbortSignal, 'timeout').mockReturnValue(deadline.signal);
+    const pendingReplies = Array.from({ length: 4 }, sendBatch);
+    await expect.poll(user.listGoogleCalls).toHaveLength(4);
+    createDeadline.mockRestore();
+    const endBatches = () => {
+      deadline.abort();
+      return Promise.all(pendingReplies);
+    };
+    return { createUser, sendBatch, endBatches };
+  }
+
+  it("refuse the account's next batch", async () => {
+    const { sendBatch } = await startHungBatches();
+
+    expectError(await sendBatch(), 429, 'rate_limited');
+  });
+
+  it('do not limit another account', async () => {
+    const user = await (await startHungBatches()).createUser();
+
+    const reply = await user.sendBatch(await user.createForm(), [buildQuestionRequest('Name')]);
+
+    expect(reply.status).toBe(200);
+  });
+
+  it('stop counting once they have failed', async () => {
+    const { sendBatch, endBatches } = await startHungBatches();
+
+    await endBatches();
+
+    expect((await sendBatch()).status).toBe(200);
+  });
 });
 
 describe('rate limits', () => {

@@ -52,6 +52,6 @@ describe('an upload over HTTP', () => {
 
     await once(upload.destroy(), 'error');
 
-    await expect.poll(() => logLines.join(''), { timeout: 10_000 }).toContain('"status":400');
+    await expect.poll(() => logLines.join('')).toContain('"status":400');
   });
 });

@@ -2,11 +2,11 @@ import { randomUUID } from 'node:crypto';
 import { readdirSync, readFileSync } from 'node:fs';
 import { join } from 'node:path';
 
-import { compactDecrypt } from 'jose';
 import { assert, describe, expect, it } from 'vitest';
 
 import { deriveKey } from '../../src/config/deriveKey';
 import { createLogger } from '../../src/createLogger';
+import { decryptRefreshToken } from '../../src/sessions/refreshTokenCipher';
 import { sessions } from '../../src/sessions/sessionTable';
 import { createApiClient } from '../support/apiClient';
 import { buildQuestionRequest } from '../support/batchRequests';
@@ -42,8 +42,8 @@ async function runSession() {
   const sessionRow = stack.database.select().from(sessions).get();
   assert(sessionRow);
   const key = deriveKey(SERVER_SECRET, 'refresh-token-encryption');
-  const { plaintext } = await compactDecrypt(sessionRow.encryptedRefreshToken, key);
-  const refreshToken = new TextDecoder().decode(plaintext);
+  const refreshToken = await decryptRefreshToken(sessionRow.encryptedRefreshToken, key);
+  assert(refreshToken);
   const secrets = [
     FORM_TEXT,
     user.token,

@@ -1,5 +1,6 @@
 import { beforeEach, describe, expect, it } from 'vitest';
 
+import { MAX_REFRESH_TOKEN_COUNT } from '../../dev/fakeGoogle/oauth/tokens';
 import { signIn } from '../../dev/signIn';
 import { BROWSE_SCOPES } from '../../src/google/googleScopes';
 import { createApiClient } from '../support/apiClient';
@@ -64,6 +65,29 @@ describe('picker grant', () => {
     expect((await user.get('/session')).body.account).toEqual(account);
   });
 
+  it('keeps Browse access after the next token refresh', async () => {
+    await user.grantAccess({ access: 'browse' });
+    const { formId } = await user.importForm('Older form');
+    await user.importForm('Other form');
+    await user.grantAccess({ access: 'pickFile', pickedFileId: formId }, formId);
+
+    await stack.google.expireAccessTokens(user.email);
+
+    expect((await user.get('/drive/files?source=all')).body.files).toHaveLength(2);
+  });
+
+  it("does not evict the session's refresh token at Google's token limit", async () => {
+    const { formId } = await user.importForm('Older form');
+    for (let tokenCount = 1; tokenCount < MAX_REFRESH_TOKEN_COUNT; tokenCount += 1) {
+      await stack.google.issueTokens(user.email, ['drive.file']);
+    }
+
+    await user.grantAccess({ access: 'pickFile', pickedFileId: formId }, formId);
+
+    await stack.google.expireAccessTokens(user.email);
+    expect((await user.get(`/forms/${formId}`)).status).toBe(200);
+  });
+
   it('reports that another file was picked', async () => {
     const { formId } = await user.importForm('Older form');
     const otherForm = await user.importForm('Other form');
@@ -87,5 +111,22 @@ describe('picker grant', () => {
     );
 
     expectError(reply, 409, 'account_mismatch');
+  });
+});
+
+describe('a grant that loses scopes at Google', () => {
+  it('loses Browse access and keeps the session', async () => {
+    await user.grantAccess({ access: 'browse' });
+    await stack.google.revokeScopes(user.email, BROWSE_SCOPES);
+
+    await user.get('/drive/files?source=app');
+
+    expect((await user.get('/session')).body.account.broadDriveGranted).toBe(false);
+  });
+
+  it('ends the session if it can no longer edit', async () => {
+    await stack.google.revokeScopes(user.email, ['forms.body']);
+
+    expectError(await user.get('/drive/files?source=app'), 401, 'unauthorized');
   });
 });

@@ -1,6 +1,7 @@
 import { beforeEach, describe, expect, it } from 'vitest';
 
 import { summarizeSharing } from '../../src/sharing/summarizeSharing';
+import { buildQuestionRequest } from '../support/batchRequests';
 import { expectError, startTestStack, type TestStack, type TestUser } from '../support/testStack';
 
 const EDITOR_EMAIL = 'colleague@example.com';
@@ -97,6 +98,35 @@ describe('editors', () => {
   });
 });
 
+describe('an invited editor with the Browse scopes', () => {
+  let editor: TestUser;
+
+  beforeEach(async () => {
+    editor = await stack.createUser('browse');
+    await inviteEditor(editor.email);
+  });
+
+  it('finds the form, although drive.file does not cover it', async () => {
+    expect((await editor.get('/drive/files?source=all')).body.files).toMatchObject([
+      { formId, canEdit: true, isAppAuthorized: false },
+    ]);
+  });
+
+  it('edits the form without the picker', async () => {
+    const { body: form } = await editor.get(`/forms/${formId}`);
+
+    await editor.sendBatch(form, [buildQuestionRequest('Name')]);
+
+    expect((await stack.google.getForm(formId)).items).toMatchObject([{ title: 'Name' }]);
+  });
+
+  it('reads the responses without the picker', async () => {
+    await stack.google.submitResponse(formId);
+
+    expect((await editor.get(`/forms/${formId}/responses`)).body.responses).toHaveLength(1);
+  });
+});
+
 describe('a form that the app did not create', () => {
   it.each(['signIn', 'browse'] as const)('needs the picker with %s access', async (access) => {
     user = await stack.createUser(access);
@@ -135,6 +165,14 @@ describe('summarizeSharing', () => {
       responderDomain: 'example.org',
       editors: [],
     });
+  });
+
+  it('lists an editor of an unknown grantee type as a group', () => {
+    const permissions = [{ id: '1', type: 'audience', role: 'writer' }];
+
+    expect(summarizeSharing({ ...fileAccess, permissions }).editors).toMatchObject([
+      { granteeType: 'group' },
+    ]);
   });
 
   it('lists a shared drive manager as an editor who cannot be removed', () => {

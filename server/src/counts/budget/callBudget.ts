@@ -77,11 +77,11 @@ export class CallBudget {
         }
       };
       request.signal?.addEventListener('abort', () => {
-        cancelCall('the wait for responses.list budget was cancelled');
+        cancelCall('The wait for responses.list budget was cancelled');
       });
       if (request.priority === 'interactive') {
         cancelTimeout = this.clock.setTimer(() => {
-          cancelCall(`no responses.list budget within ${INTERACTIVE_WAIT_TIMEOUT_MS} ms`);
+          cancelCall(`No responses.list budget within ${INTERACTIVE_WAIT_TIMEOUT_MS} ms`);
         }, INTERACTIVE_WAIT_TIMEOUT_MS);
       }
       queue.addCall(call);

@@ -1,9 +1,9 @@
 import type { Logger } from 'pino';
 
 import type { CallPriority } from '../budget/quota';
-import type { TimerClock } from '../timerClock';
 import { type FormKey, serializeFormKey, type SessionForm } from '../formKey';
 import type { RegistrationStore } from '../registrations/registrationStore';
+import type { TimerClock } from '../timerClock';
 import { buildSnapshot } from './countSnapshot';
 import { interleaveByUser } from './interleaveByUser';
 import type { ListResponses, ResponseListing } from './responseLister';
@@ -35,6 +35,7 @@ export class CheckScheduler {
   stop(): void {
     for (const form of this.forms.values()) {
       form.cancelScheduledCheck?.();
+      form.cancelLeaseTimer?.();
     }
     this.isStopped = true;
   }
@@ -80,7 +81,7 @@ export class CheckScheduler {
     try {
       await this.checkFormNow(sessionForm);
     } catch (error) {
-      logger.warn({ error }, 'first check of a live form failed');
+      logger.warn({ error }, 'First check of a live form failed');
     }
   }
 
@@ -150,7 +151,7 @@ export class CheckScheduler {
       await this.checkForm(form, sessionId, form.getPriority(now), signal).catch(
         (error: unknown) => {
           if (!signal.aborted) {
-            logger.warn({ error }, 'scheduled check failed');
+            logger.warn({ error }, 'Scheduled check failed');
           }
         },
       );

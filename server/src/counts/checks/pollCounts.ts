@@ -1,9 +1,9 @@
-import { type TimerClock, waitWithTimeout } from '../timerClock';
 import type { FormCount, PollRequest } from '../countSchemas';
 import type { SessionForm, UserSession } from '../formKey';
+import { convertToRegistration } from '../registrations/registrationService';
 import type { RegistrationStore } from '../registrations/registrationStore';
 import type { RegistrationRow } from '../registrations/registrationTable';
-import { toRegistration } from '../registrations/registrationService';
+import { type TimerClock, waitWithTimeout } from '../timerClock';
 import type { CheckScheduler } from './checkScheduler';
 import { bucketArrivals } from './countSnapshot';
 
@@ -34,7 +34,7 @@ function buildFormCount(
     lastSubmittedAt: formatTime(snapshot?.lastSubmittedAt),
     recentArrivals: snapshot?.recentArrivals ?? bucketArrivals([]),
     errorCode: form?.getErrorCode(sessionForm.sessionId),
-    ...(row && toRegistration(row)),
+    ...(row && convertToRegistration(row)),
   };
 }
 

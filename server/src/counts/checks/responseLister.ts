@@ -1,8 +1,8 @@
 import type { CallBudget } from '../budget/callBudget';
 import type { CallPriority } from '../budget/quota';
-import type { TimerClock } from '../timerClock';
 import type { SessionForm } from '../formKey';
 import type { FormsGateway, ResponseTimes } from '../formsGateway';
+import type { TimerClock } from '../timerClock';
 
 export interface ResponseListing {
   responses: ResponseTimes[];

@@ -1,15 +1,16 @@
 import { randomUUID } from 'node:crypto';
 
-import { and, eq, isNull, lte, min, or, type Placeholder, type SQL, sql } from 'drizzle-orm';
+import { and, count, eq, isNull, lte, min, or, type Placeholder, type SQL, sql } from 'drizzle-orm';
 
 import type { Database } from '../../db/openDatabase';
+import { sessions } from '../../sessions/sessionTable';
 import type { ResponseListing } from '../checks/responseLister';
 import type { FormKey, SessionForm } from '../formKey';
 import type { Watch } from '../formsGateway';
 import { advanceCursor, INITIAL_CURSOR } from './arrivalCursor';
 import { pushRegistrations as table, type RegistrationRow } from './registrationTable';
 
-function matchForm({
+function buildFormCondition({
   userSub,
   formId,
 }: Record<keyof FormKey, string | Placeholder>): SQL | undefined {
@@ -22,7 +23,11 @@ export class RegistrationStore {
   constructor(private readonly database: Database) {
     // Prepared once, because startup runs it for every registered form.
     const placeholders = { userSub: sql.placeholder('userSub'), formId: sql.placeholder('formId') };
-    this.formQuery = database.select().from(table).where(matchForm(placeholders)).prepare();
+    this.formQuery = database
+      .select()
+      .from(table)
+      .where(buildFormCondition(placeholders))
+      .prepare();
   }
 
   /** A new row counts arrivals after `baseline`. An existing row only moves to the session. */
@@ -67,8 +72,18 @@ export class RegistrationStore {
     this.database
       .update(table)
       .set({ watchId: watch.id, watchExpiresAt: watch.expireTime })
-      .where(matchForm(form))
+      .where(buildFormCondition(form))
       .run();
+  }
+
+  hasSession(sessionId: string): boolean {
+    const condition = eq(sessions.sessionId, sessionId);
+    return this.database.select().from(sessions).where(condition).get() !== undefined;
+  }
+
+  countByUser(userSub: string): number {
+    const query = this.database.select({ rowCount: count() }).from(table);
+    return query.where(eq(table.userSub, userSub)).get()?.rowCount ?? 0;
   }
 
   /** Least recently checked first. */

@@ -2,10 +2,10 @@ import type { Logger } from 'pino';
 
 import { hasErrorCode } from '../../http/apiError';
 import type { CheckScheduler } from '../checks/checkScheduler';
-import type { CancelTimer, TimerClock } from '../timerClock';
 import { type FormKey, serializeFormKey, type SessionForm } from '../formKey';
 import type { FormsGateway, Watch } from '../formsGateway';
 import type { RegistrationStore } from '../registrations/registrationStore';
+import type { CancelTimer, TimerClock } from '../timerClock';
 
 interface WatchDependencies {
   clock: TimerClock;
@@ -46,7 +46,7 @@ export class WatchManager {
       // The last registration can have been deleted during the calls above.
       await this.deleteUnusedWatch(form, watch.id);
     } catch (error) {
-      logger.warn({ error }, 'watch refresh failed');
+      logger.warn({ error }, 'Watch refresh failed');
     }
   }
 
@@ -61,7 +61,7 @@ export class WatchManager {
     try {
       await gateway.deleteWatch(form, watchId);
     } catch (error) {
-      logger.warn({ error }, 'watch deletion failed');
+      logger.warn({ error }, 'Watch deletion failed');
     }
   }
 

@@ -25,7 +25,7 @@ const emailCollectionTypeSchema = defineOpenEnum(['DO_NOT_COLLECT', 'VERIFIED', 
 export const formSettingsSchema = z
   .looseObject({
     quizSettings: z.looseObject({ isQuiz: z.boolean().optional() }).optional(),
-    emailCollectionType: emailCollectionTypeSchema.optional(),
+    emailCollectionType: emailCollectionTypeSchema,
   })
   .openapi('FormSettings');
 
@@ -41,7 +41,7 @@ const publishSettingsSchema = z
 export const formSchema = z
   .looseObject({
     formId: z.string(),
-    revisionId: z.string(),
+    revisionId: z.string().describe('Empty if Google withholds it. No batch can then be sent.'),
     info: infoSchema,
     settings: formSettingsSchema.optional(),
     items: z.array(itemSchema).default([]),

@@ -4,7 +4,7 @@ import { defineOpenEnum } from './defineOpenEnum';
 
 const mediaPropertiesSchema = z
   .looseObject({
-    alignment: defineOpenEnum(['LEFT', 'RIGHT', 'CENTER']).optional(),
+    alignment: defineOpenEnum(['LEFT', 'RIGHT', 'CENTER']),
     width: z.int().optional(),
   })
   .openapi('MediaProperties');

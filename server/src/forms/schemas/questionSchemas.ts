@@ -9,14 +9,14 @@ const optionSchema = z
     value: z.string().optional(),
     image: imageSchema.optional(),
     isOther: z.boolean().optional(),
-    goToAction: defineOpenEnum(['NEXT_SECTION', 'RESTART_FORM', 'SUBMIT_FORM']).optional(),
+    goToAction: defineOpenEnum(['NEXT_SECTION', 'RESTART_FORM', 'SUBMIT_FORM']),
     goToSectionId: z.string().optional(),
   })
   .openapi('Option');
 
 export const choiceQuestionSchema = z
   .looseObject({
-    type: defineOpenEnum(['RADIO', 'CHECKBOX', 'DROP_DOWN']),
+    type: z.enum(['RADIO', 'CHECKBOX', 'DROP_DOWN']),
     options: z.array(optionSchema).default([]),
     shuffle: z.boolean().optional(),
   })
@@ -40,7 +40,8 @@ const ratingQuestionSchema = z
     ratingScaleLevel: z.int(),
     iconType: defineOpenEnum(['STAR', 'HEART', 'THUMB_UP']),
   })
-  .openapi('RatingQuestion');
+  .overwrite((rating) => ({ ...rating, iconType: rating.iconType ?? 'STAR' }))
+  .openapi('RatingQuestion', { required: ['ratingScaleLevel', 'iconType'] });
 
 const dateQuestionSchema = z
   .looseObject({ includeTime: z.boolean().optional(), includeYear: z.boolean().optional() })
