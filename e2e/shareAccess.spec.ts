@@ -1,6 +1,16 @@
-import { answerConfirmation, getButton } from './support/app';
+import { answerConfirmation, getButton, openTab } from './support/app';
 import { expect, test } from './support/fixtures';
-import { addForm, getSwitch, openShareTab } from './support/share';
+import { approveConsent, openConsentPage } from './support/session';
+import {
+  addForm,
+  FORM_TITLE,
+  getDriveRows,
+  getSwitch,
+  openHomeTab,
+  openShareTab,
+  pickFile,
+  signInWithBrowseAccess,
+} from './support/share';
 
 test('publishing a restricted form warns of the sign-in page and keeps the restriction', async ({
   page,
@@ -49,6 +59,25 @@ test('responder access that could not be read is a warning with a retry', async 
 
   await google.clearFaults(email);
   await getButton(page, 'Try again').tap();
+
+  await expect(getSwitch(page, 'Anyone with the link')).toBeChecked();
+});
+
+test('without the Browse scopes, an older form’s sharing appears once its file is picked', async ({
+  page,
+  google,
+}) => {
+  const email = await signInWithBrowseAccess(page, google);
+  await addForm(google, email, { isAppAuthorized: false });
+  await openHomeTab(page, 'Browse Drive');
+  await getDriveRows(page).tap();
+  await expect(page.getByText('Your name')).toBeVisible();
+  await google.revokeGrant(email);
+  await openTab(page, 'Share');
+  await approveConsent(await openConsentPage(page, 'Reconnect'));
+
+  await getButton(page, 'Grant access').tap();
+  await pickFile(page, FORM_TITLE);
 
   await expect(getSwitch(page, 'Anyone with the link')).toBeChecked();
 });

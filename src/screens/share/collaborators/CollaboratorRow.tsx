@@ -6,21 +6,23 @@ import { Chip, type ChipProps } from '../../../components/Chip';
 import { Divider } from '../../../components/Divider';
 import { Text } from '../../../components/Text';
 import type { Tone } from '../../../config/colors';
-import { SPACING } from '../../../config/layout';
+import { SIZE, SPACING } from '../../../config/layout';
 
 interface CollaboratorRowProps {
   name: string;
-  detail: string;
+  detail?: string;
+  failureMessage?: string;
   avatarTone: Tone;
   chip?: ChipProps;
   /** Controls at the trailing edge. */
   children?: ReactNode;
 }
 
-/** The chip sits below the name, which leaves a long address the row's width. */
+/** The chip and the controls sit below the name, which leaves a long address the row's width. */
 export function CollaboratorRow({
   name,
   detail,
+  failureMessage,
   avatarTone,
   chip,
   children,
@@ -30,32 +32,40 @@ export function CollaboratorRow({
       <Divider />
       <View testID="share-collaborator" style={styles.row}>
         <Avatar name={name} tone={avatarTone} />
-        <View style={styles.labels}>
+        <View style={styles.fill}>
           <Text variant="label">{name}</Text>
           <View style={styles.details}>
             {chip && <Chip {...chip} style={styles.chip} />}
             <Text variant="caption" color="textSecondary" style={styles.detail}>
               {detail}
             </Text>
+            {children}
           </View>
+          {failureMessage !== undefined && (
+            <Text variant="caption" color="textSecondary" style={styles.failure}>
+              {failureMessage}
+            </Text>
+          )}
         </View>
-        <View style={styles.controls}>{children}</View>
       </View>
     </>
   );
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', alignItems: 'center', paddingVertical: 10 },
-  labels: { flex: 1, gap: 2, marginLeft: SPACING.md, marginRight: SPACING.xs },
+  row: { flexDirection: 'row', gap: SPACING.md, paddingTop: SPACING.md },
+  fill: { flex: 1 },
+  // The touch targets are taller than their text, so this line overlaps its neighbours.
   details: {
     flexDirection: 'row',
     flexWrap: 'wrap',
     alignItems: 'center',
+    alignContent: 'center',
     columnGap: 6,
-    rowGap: 2,
+    minHeight: SIZE.touchTarget,
+    marginTop: -SPACING.sm,
   },
-  detail: { flexShrink: 1 },
+  detail: { flexGrow: 1, flexShrink: 1, paddingVertical: SPACING.sm },
   chip: { paddingVertical: 2, paddingHorizontal: SPACING.sm },
-  controls: { flexDirection: 'row', alignItems: 'center' },
+  failure: { marginTop: -SPACING.xs, marginBottom: SPACING.md },
 });

@@ -46,7 +46,7 @@ export function InvitationRow({
   return (
     <CollaboratorRow
       name={email}
-      detail={getFailureMessage(errorCode, t)}
+      failureMessage={getFailureMessage(errorCode, t)}
       avatarTone="neutral"
       chip={{ label: t('share.collaborators.failed'), tone: 'danger' }}
     >

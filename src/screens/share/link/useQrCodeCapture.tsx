@@ -51,7 +51,7 @@ const useStyles = createStylesHook((colors) => ({
   // react-native-svg truncates its size to whole points, and the background fills the remainder.
   offscreen: {
     position: 'absolute',
-    top: 0,
+    top: -PNG_SIZE_PX,
     left: -4 * PNG_SIZE_PX,
     backgroundColor: colors.paper,
   },
