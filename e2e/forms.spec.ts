@@ -1,5 +1,12 @@
-import { createForm, getButton, getFormRow, getSyncBadge, waitUntilSynced } from './support/app';
-import { addItem, closeSheet, getCard, test } from './support/builder';
+import {
+  createForm,
+  getButton,
+  getFormRow,
+  getSyncBadge,
+  openForm,
+  waitUntilSynced,
+} from './support/app';
+import { addItem, closeSheet, FORM_TITLE, getCard, test } from './support/builder';
 import { expect } from './support/fixtures';
 import { STACK_URLS } from './support/servers';
 import { signInThroughConsentPage } from './support/session';
@@ -10,6 +17,12 @@ async function addRadioQuestions(page, titles: string[]) {
     await addItem(page, 'Multiple choice', title);
     await closeSheet(page);
   }
+}
+
+/** Creating a form resolves after its transaction, which queues behind all earlier writes. */
+async function waitUntilStored(page) {
+  await getButton(page, 'Back').tap();
+  await createForm(page, 'Blank', 'Another form');
 }
 
 async function getOnlyForm(google, email: string) {
@@ -90,8 +103,9 @@ test('offline edits survive a relaunch with no connection to the server', async 
   // An offline browser could not load the page again, so only the server is cut off.
   await context.route(`${STACK_URLS.apiUrl}/**`, (route) => route.abort());
   await addRadioQuestions(page, ['Coming?']);
+  await waitUntilStored(page);
 
-  await page.reload();
+  await openForm(page, FORM_TITLE);
 
   await expect(getCard(page, 'Coming?')).toBeVisible();
   await expect(getSyncBadge(page)).toContainText('1 pending');

@@ -11,9 +11,9 @@ import { SyncBadge } from '../../components/SyncBadge';
 import { Text } from '../../components/Text';
 import { Touchable } from '../../components/Touchable';
 import { SPACING } from '../../config/layout';
-import { useFormCount } from '../../hooks/alerts/useFormCount';
-import { formatNumber, formatRelativeTime } from '../../i18n/format';
+import { formatRelativeTime } from '../../i18n/format';
 import type { FormSummary } from '../../services/forms/types';
+import { ResponseCount } from './ResponseCount';
 
 interface FormRowProps {
   summary: FormSummary;
@@ -25,7 +25,6 @@ export function FormRow({ summary, now, onShowActions }: FormRowProps): ReactEle
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { localId, isQuiz, canEdit, lastEditedAt, syncState, pendingOpCount } = summary;
-  const responseCount = useFormCount(localId)?.total;
   const title = summary.title || t('common.untitledForm');
 
   return (
@@ -49,16 +48,7 @@ export function FormRow({ summary, now, onShowActions }: FormRowProps): ReactEle
             {!canEdit && <Chip icon="eye-outline" label={t('formList.viewOnly')} />}
           </View>
         </View>
-        {responseCount !== undefined && (
-          <View style={styles.count}>
-            <Text variant="heading" maxFontSizeMultiplier={1.3}>
-              {formatNumber(responseCount)}
-            </Text>
-            <Text variant="chip" weight="regular" color="textSecondary" maxFontSizeMultiplier={1.3}>
-              {t('common.responseUnit', { count: responseCount })}
-            </Text>
-          </View>
-        )}
+        <ResponseCount localId={localId} now={now} />
       </Touchable>
       <IconButton
         icon="ellipsis-vertical"
@@ -83,6 +73,5 @@ const styles = StyleSheet.create({
   },
   details: { flex: 1 },
   badges: { flexDirection: 'row', flexWrap: 'wrap', gap: 6, marginTop: 6 },
-  count: { alignItems: 'flex-end' },
   actions: { marginLeft: -SPACING.xs },
 });
