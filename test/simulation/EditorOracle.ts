@@ -14,8 +14,8 @@ export class EditorOracle {
   private readonly seenContents = new Set<string>();
   private readonly seenPictures = new Set<string>();
   private readonly editedPaths = new Set<string>();
-  private ambiguousPaths = new Set<string>();
-  private unacknowledgedForm: Form | null = null;
+  private readonly sentPathsByBaseContent = new Map<string, Set<string>>();
+  private readonly commitsByBaseIndex = new Map<number, Form>();
   private hasRejectedBatch = false;
   private hasDiscardedEdits = false;
   private state: FormState | null = null;
@@ -34,10 +34,6 @@ export class EditorOracle {
     }
     this.state = state;
 
-    if (!hasSameContent(previousState.baseForm, state.baseForm)) {
-      this.unacknowledgedForm = null;
-      this.ambiguousPaths = new Set();
-    }
     if (state.pendingOps.length === 0 && previousState.pendingOps.length > 0) {
       const content = serializeContent(state.form);
       assert(
@@ -51,7 +47,8 @@ export class EditorOracle {
   }
 
   observeBatchSent() {
-    this.ambiguousPaths = new Set(this.editedPaths);
+    const baseContent = serializeContent(this.state!.baseForm);
+    this.sentPathsByBaseContent.set(baseContent, new Set(this.editedPaths));
   }
 
   observeDiscard() {
@@ -80,15 +77,17 @@ export class EditorOracle {
       this.hasRejectedBatch || uploadCount > 0 || this.seenContents.has(content),
       'a batch produced a form that its editor never displayed',
     );
+    this.commitsByBaseIndex.set(this.history.length - 1, formAfter);
     this.history.push({ author: this, content, revisionIds: [formAfter.revisionId] });
-    this.unacknowledgedForm = formAfter;
     this.markSeen(formAfter);
   }
 
   /** Call when Reapply is pressed. Call the result with the state directly after it succeeds. */
   observeReapply({ baseForm, form, remoteForm }: FormState) {
-    const { ambiguousPaths } = this;
-    const unacknowledgedForm = this.hasDiscardedEdits ? null : this.unacknowledgedForm;
+    const ambiguousPaths = this.sentPathsByBaseContent.get(serializeContent(baseForm)) ?? new Set();
+    const unacknowledgedForm = this.hasDiscardedEdits
+      ? null
+      : this.commitsByBaseIndex.get(this.getHistoryIndex(baseForm));
     this.markSeen(remoteForm!);
     return (state: FormState, droppedOpCount: number) => {
       // Otherwise the conflict ended by itself, because the co-editor reverted the change.
@@ -122,9 +121,7 @@ export class EditorOracle {
   }
 
   private checkConflictIsReal({ baseForm, pendingOps }: FormState) {
-    const baseIndex = this.history.findIndex(({ revisionIds }) =>
-      revisionIds.includes(baseForm.revisionId),
-    );
+    const baseIndex = this.getHistoryIndex(baseForm);
     const hasRemoteCommit = this.history.slice(baseIndex + 1).some(({ author }) => author !== this);
     const hasImageOverwrite = pendingOps.some(
       ({ op }) =>
@@ -136,6 +133,10 @@ export class EditorOracle {
       hasRemoteCommit || hasImageOverwrite || this.hasDiscardedEdits,
       'conflict with no commit by the co-editor',
     );
+  }
+
+  private getHistoryIndex({ revisionId }: Form) {
+    return this.history.findIndex(({ revisionIds }) => revisionIds.includes(revisionId));
   }
 
   private markSeen(form: Form) {

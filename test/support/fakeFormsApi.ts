@@ -23,6 +23,7 @@ export class FakeFormsServer {
   readonly rejectedImages = new Set<string>();
   modifiedTimeLagMs = 0;
   filesPageSize = 100;
+  newFormSettings: Form['settings'];
 
   importForm(form: Partial<Form>) {
     const { formId } = this.model.importForm(cloneJson(form));
@@ -45,7 +46,11 @@ export class FakeFormsServer {
       ? this.formIds.find((formId) => this.getDriveFile(formId).name === localId)
       : undefined;
     return this.getForm(
-      existingFormId ?? this.importForm({ info: { title, documentTitle: localId } }),
+      existingFormId ??
+        this.importForm({
+          info: { title, documentTitle: localId },
+          settings: this.newFormSettings,
+        }),
     );
   }
 

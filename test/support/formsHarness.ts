@@ -12,11 +12,13 @@ import { createTestConnection } from './testDatabase';
 type Interceptor = (execute: () => unknown) => unknown;
 
 /** The real forms service on real SQLite and the fake Google's model. Call `forms.stop()` after. */
-export async function createFormsHarness() {
-  const server = new FakeFormsServer();
-  const connection = createTestConnection();
+export async function createFormsHarness({
+  server = new FakeFormsServer(),
+  connection = createTestConnection(),
+  isOnline = true,
+} = {}) {
   const database = await openDatabase(connection);
-  const connectionStore = createConnectionStore();
+  const connectionStore = createConnectionStore({ isOnline });
   const calls: ApiMethod[] = [];
   const reportedErrors: unknown[] = [];
   const interceptors: Partial<Record<ApiMethod, Interceptor[]>> = {};

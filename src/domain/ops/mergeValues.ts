@@ -57,9 +57,11 @@ function mergeRecords(records: Versions<Record<string, unknown>>): object {
 
 function mergeLists(lists: Versions<Map<unknown, unknown>>): unknown[] {
   const keys = mapVersions(lists, (list) => [...list.keys()]);
+  // With the deleted keys put back, a renamed option follows its old label and takes its position.
+  const localOrder = insertMissingKeys(keys.local, keys.bases[0] ?? []);
   const orderedKeys = isReorderedLocally(keys)
     ? insertMissingKeys(keys.local, keys.remote)
-    : insertMissingKeys(keys.remote, keys.local);
+    : insertMissingKeys(keys.remote, localOrder);
   return orderedKeys
     .filter((key) => isKept(mapVersions(lists, (list) => list.has(key))))
     .map((key) => mergeValues(mapVersions(lists, (list) => list.get(key))));

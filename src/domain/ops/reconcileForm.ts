@@ -3,6 +3,7 @@ import { acknowledgeBatch, applyBatch, replaceBaseForm } from './acknowledgeBatc
 import { findItem, hasSameContent } from './formContent';
 import type { FormRecord } from './formRecord';
 import { isImageOverwrite } from './images';
+import { repairOps } from './repairOps';
 import type { PendingOp } from './types';
 
 /** Decides what a fetched form means for the queue. A conflict sets `remoteForm`. */
@@ -23,6 +24,16 @@ export function reconcileForm(record: FormRecord, fetchedForm: Form): FormRecord
     return replaceBaseForm(record, fetchedForm, []);
   }
   return { ...record, remoteForm: fetchedForm };
+}
+
+/** Google's default settings depend on the account: a Workspace form collects e-mail addresses. */
+export function reconcileCreatedForm(record: FormRecord, createdForm: Form): FormRecord {
+  const baseForm = { ...record.baseForm, settings: createdForm.settings };
+  const { pendingOps } = repairOps(record.pendingOps, baseForm);
+  return reconcileForm(
+    { ...record, formId: createdForm.formId, baseForm, pendingOps },
+    createdForm,
+  );
 }
 
 /** Content comparison cannot see that a picture was swapped, so only the revision rules it out. */

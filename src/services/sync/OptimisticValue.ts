@@ -8,12 +8,15 @@ interface OptimisticValueOptions<Value> {
 }
 
 /**
- * A value that changes in memory at once and is then written to disk, in order. A failed write
- * restores the stored value and also fails the later changes, which were derived from the lost one.
+ * A value that changes in memory at once and is then written to disk. Each write stores the latest
+ * value, so slow storage builds no backlog. A failed write restores the stored value and also fails
+ * the later changes, which were derived from the lost one.
  */
 export class OptimisticValue<Value> {
   private currentValue: Value;
   private storedValue: Value;
+  private currentVersion = 0;
+  private storedVersion = 0;
   private rollbackCount = 0;
   private readonly writeLock = new Mutex();
   private readonly options: OptimisticValueOptions<Value>;
@@ -29,22 +32,27 @@ export class OptimisticValue<Value> {
   }
 
   async setValue(value: Value): Promise<void> {
-    const { rollbackCount } = this;
+    this.currentValue = value;
+    this.currentVersion += 1;
+    const { rollbackCount, currentVersion: version } = this;
     const write = this.writeLock.runExclusive(async () => {
       if (rollbackCount !== this.rollbackCount) {
         throw new StorageError('an earlier write was rolled back');
       }
-      await this.writeOrRollBack(value);
+      if (this.storedVersion < version) {
+        await this.writeOrRollBack();
+      }
     });
-    this.currentValue = value;
     this.options.onChange();
     await write;
   }
 
-  private async writeOrRollBack(value: Value): Promise<void> {
+  private async writeOrRollBack(): Promise<void> {
+    const { currentValue, currentVersion } = this;
     try {
-      await this.options.writeValue(this.storedValue, value);
-      this.storedValue = value;
+      await this.options.writeValue(this.storedValue, currentValue);
+      this.storedValue = currentValue;
+      this.storedVersion = currentVersion;
     } catch (error) {
       this.rollbackCount += 1;
       this.currentValue = this.storedValue;

@@ -1,5 +1,5 @@
 import { getEditableInfo } from '../../domain/ops/formContent';
-import { reconcileForm } from '../../domain/ops/reconcileForm';
+import { reconcileCreatedForm } from '../../domain/ops/reconcileForm';
 import { selectBatch } from '../../domain/ops/selectBatch';
 import { ApiError, hasErrorCode, isTransientError } from '../../lib/api/ApiError';
 import { fetchAndReconcile, fetchFormIfModified } from './fetchForm';
@@ -40,8 +40,7 @@ async function createRemoteForm(session: FormSession): Promise<string> {
   const { title } = getEditableInfo(baseForm);
   const form = await session.api.createForm({ title, localId, isRetry: isCreateSent });
   await session.setRecord({
-    ...reconcileForm(session.record, form),
-    formId: form.formId,
+    ...reconcileCreatedForm(session.record, form),
     // The file is named after `localId`, so that a retry can find it.
     isRenamePending: true,
     errorCode: null,

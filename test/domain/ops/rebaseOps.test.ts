@@ -133,6 +133,7 @@ describe('lists', () => {
     ['BA', 'ABD', 'BDA'],
     ['ABC', 'BA', 'BCA'],
     ['ABC', 'ABC', 'ABC'],
+    ['AC', 'ADB', 'ADC'],
     ['A', 'B', 'A'],
   ])('merges options AB, local %s and remote %s into %s', (local, remote, expected) => {
     const { form } = reapplyEdit(quiz, setOptions(ID_B, [...local]), setOptions(ID_B, [...remote]));

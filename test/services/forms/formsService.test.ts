@@ -69,6 +69,17 @@ describe('creating a form', () => {
     expect(listRemoteForms().map(listTitles)).toEqual([['A', 'B']]);
   });
 
+  it("adopts a Workspace account's default settings with no conflict", async () => {
+    harness.server.newFormSettings = { emailCollectionType: 'VERIFIED' };
+    harness.loseNextReply('batchUpdate');
+
+    await createQuiz();
+    await jest.runAllTimersAsync();
+
+    expect(getSummaries()).toMatchObject([{ syncState: 'synced', isQuiz: true }]);
+    expect(listRemoteForms()[0]?.settings?.emailCollectionType).toBe('VERIFIED');
+  });
+
   it('retries a failed rename of the file', async () => {
     harness.failNextCalls('renameDriveFile', 'google_unavailable');
     await createQuiz();

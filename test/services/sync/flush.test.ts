@@ -50,6 +50,19 @@ describe('sending', () => {
     await write;
   });
 
+  it('stores a burst of edits in one transaction, with the latest value', async () => {
+    harness.setOnline(false);
+    const runTransaction = jest.spyOn(harness.database, 'runTransaction');
+
+    await Promise.all(
+      ['N', 'Na', 'Nam', 'Name'].map((title) => form.editLocally(setTitle(ID_A, title))),
+    );
+
+    expect(runTransaction).toHaveBeenCalledTimes(1);
+    await harness.restart();
+    expect(listTitles((await harness.forms.loadForm(form.localId)).form)).toEqual(['Name', 'B']);
+  });
+
   it('sends an edit after the debounce, with one Drive check and one batch', async () => {
     await form.editLocally(setTitle(ID_A, 'Name'));
     await jest.advanceTimersByTimeAsync(FLUSH_DEBOUNCE_MS);
