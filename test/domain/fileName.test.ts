@@ -13,6 +13,7 @@ it.each([
   ['Two\nlines\t here ', 'Two lines here'],
   ['con.txt', 'con-txt'],
   ['Évaluation 日本語', 'Évaluation 日本語'],
+  ['Cut \udf89\udf89off\ud83c', 'Cut off'],
   ['???', 'Form'],
   [undefined, 'Form'],
 ])('names the export of %j after %j and the local date', (title, expectedPrefix) => {

@@ -2,19 +2,16 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Banner } from '../../../components/Banner';
-import { Button } from '../../../components/Button';
-import { useResponsesRefresh } from '../../../hooks/responses/useResponsesRefresh';
-import { useAsyncAction } from '../../../hooks/useAsyncAction';
 import { useCanReachServer } from '../../../hooks/useConnection';
 import type { ResponsesState } from '../../../services/responses/responsesState';
 import { DownloadProgress } from './DownloadProgress';
 import { GrantAccessButton } from './GrantAccessButton';
+import { RetryButton } from './RetryButton';
 
 /** Says so when the responses on screen are not all of them, or could not be updated. */
 export function DownloadStatus({ state }: { state: ResponsesState }): ReactElement | null {
   const { t } = useTranslation();
   const canReachServer = useCanReachServer();
-  const [retryDownload, isRetrying] = useAsyncAction(useResponsesRefresh());
   const { isComplete, errorCode, responses } = state;
 
   if (!canReachServer) {
@@ -39,15 +36,7 @@ export function DownloadStatus({ state }: { state: ResponsesState }): ReactEleme
     <Banner
       icon="alert-circle-outline"
       message={`${consequence} ${t(`errors.${errorCode}`)}`}
-      action={
-        <Button
-          variant="text"
-          size="medium"
-          label={t('common.tryAgain')}
-          isBusy={isRetrying}
-          onPress={retryDownload}
-        />
-      }
+      action={<RetryButton variant="text" size="medium" />}
     />
   );
 }

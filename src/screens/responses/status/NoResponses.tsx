@@ -12,6 +12,7 @@ import { useAsyncAction } from '../../../hooks/useAsyncAction';
 import { useCanReachServer } from '../../../hooks/useConnection';
 import type { ResponsesState } from '../../../services/responses/responsesState';
 import { GrantAccessButton } from './GrantAccessButton';
+import { RetryButton } from './RetryButton';
 import { SummarySkeleton } from './SummarySkeleton';
 
 /** Says why there is no response to show. */
@@ -43,13 +44,7 @@ export function NoResponses({ state }: { state: ResponsesState }): ReactElement 
         title={t('responses.unavailable.forbiddenTitle')}
         message={t('responses.unavailable.forbiddenMessage')}
       >
-        <Button
-          variant="secondary"
-          icon="refresh"
-          label={t('common.tryAgain')}
-          isBusy={isRetrying}
-          onPress={retryDownload}
-        />
+        <RetryButton variant="secondary" icon="refresh" />
       </EmptyState>
     );
   }
