@@ -3,7 +3,7 @@ const FALLBACK_TITLE = 'Form';
 
 // Besides what Windows reserves: characters that break a file URI, and the bidirectional
 // controls that can disguise an extension.
-const RESERVED_CHARACTERS = /[<>:"/\\|?*%#]+/g;
+const RESERVED_CHARACTERS = /[<>:"/\\|?*%#[\]{}^`]+/g;
 const INVISIBLE_CHARACTERS = /[\s\u0000-\u001f\u007f-\u009f\u202a-\u202e\u2066-\u2069]+/g;
 const UNPAIRED_SURROGATE = /^[\ud800-\udfff]$/;
 const WINDOWS_DEVICE_NAME = /^(con|prn|aux|nul|com\d|lpt\d) ?\./i;

@@ -14,6 +14,7 @@ it.each([
   ['con.txt', 'con-txt'],
   ['Évaluation 日本語', 'Évaluation 日本語'],
   ['Cut \udf89\udf89off\ud83c', 'Cut off'],
+  ['Quiz [Y7]', 'Quiz -Y7'],
   ['???', 'Form'],
   [undefined, 'Form'],
 ])('names the export of %j after %j and the local date', (title, expectedPrefix) => {
@@ -27,7 +28,7 @@ it('shortens a title of 300 emoji to whole emoji within 255 bytes', () => {
 });
 
 it('builds a valid name from any title', () => {
-  const unit = fc.constantFrom(...'a .:/\\*?"<>|%#\0\né한🎉', '\ud83c', '\udf89', '\u202e');
+  const unit = fc.constantFrom(...'a .:/\\*?"<>|%#[]{}^`\0\né한🎉', '\ud83c', '\udf89', '\u202e');
   fc.assert(
     fc.property(fc.string({ unit, maxLength: 400, size: 'max' }), (title) => {
       const fileName = buildFileName(title, '.csv');

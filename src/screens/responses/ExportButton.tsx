@@ -17,7 +17,7 @@ import { hasMissingResponses, type ResponsesState } from '../../services/respons
 export function ExportButton({ state }: { state: ResponsesState }): ReactElement {
   const { t } = useTranslation();
   const { fileSharing } = useServices().device;
-  const { requestConfirmation } = useOverlays();
+  const { requestConfirmation, runSystemModal } = useOverlays();
   const form = useAnsweredForm();
   const title = useFormState((formState) => formState.form.info.title);
   const total = useFormCount(useFormLocalId())?.total ?? 0;
@@ -34,7 +34,8 @@ export function ExportButton({ state }: { state: ResponsesState }): ReactElement
   const [exportCsv, isExporting] = useAsyncAction(async () => {
     // The spinner is drawn before a large export occupies the JavaScript thread.
     await new Promise(requestAnimationFrame);
-    await fileSharing.shareCsv(buildCsvFileName(title, Date.now()), buildCsv(form, responses));
+    const csv = buildCsv(form, responses);
+    await runSystemModal(() => fileSharing.shareCsv(buildCsvFileName(title, Date.now()), csv));
   });
 
   const [requestExport] = useAsyncAction(async () => {

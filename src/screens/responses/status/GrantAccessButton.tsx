@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Button, type ButtonProps } from '../../../components/Button';
+import { useOverlays } from '../../../context/OverlayContext';
 import { useServices } from '../../../context/ServicesContext';
 import { useResponsesRefresh } from '../../../hooks/responses/useResponsesRefresh';
 import { useAsyncAction } from '../../../hooks/useAsyncAction';
@@ -12,9 +13,10 @@ export function GrantAccessButton(
 ): ReactElement {
   const { t } = useTranslation();
   const { session } = useServices();
+  const { runSystemModal } = useOverlays();
   const refreshResponses = useResponsesRefresh();
   const [requestAccess, isRequesting] = useAsyncAction(async () => {
-    if (await session.requestAccess({ access: 'browse' })) {
+    if (await runSystemModal(() => session.requestAccess({ access: 'browse' }))) {
       await refreshResponses();
     }
   });
