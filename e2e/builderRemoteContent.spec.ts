@@ -1,8 +1,9 @@
 import { expect } from '@playwright/test';
 
-import { getButton, openForm, waitUntilSynced } from './support/app';
+import { getButton, waitUntilSynced } from './support/app';
 import { buildItems, buildNumberedItems, getCard, getOutlineRows, test } from './support/builder';
 import { MEDIA_FORM } from './support/builderForms';
+import { getDriveRows, openHomeTab, signInWithBrowseAccess } from './support/share';
 import { swipeHorizontally } from './support/touch';
 
 test('shows a card for each item that only Google Forms can create', async ({
@@ -41,13 +42,15 @@ test('refreshes an image URL that expired before its card was shown', async ({
   await expect(image).not.toHaveJSProperty('naturalWidth', 0);
 });
 
-test('offers no edit in a view-only form', async ({ page, google, email }) => {
+test('offers no edit in a view-only form', async ({ page, google }) => {
+  const email = await signInWithBrowseAccess(page, google);
   const owner = await google.createAccount();
   const form = { info: { title: 'Staff survey' }, items: buildItems('Name', 'Part 2') };
-  const { formId = '' } = await google.importForm(owner.email, { form, isAppAuthorized: true });
+  const { formId = '' } = await google.importForm(owner.email, { form });
   await google.shareForm(formId, email, 'reader');
 
-  await openForm(page, 'Staff survey');
+  await openHomeTab(page, 'Browse Drive');
+  await getDriveRows(page, 'View only').tap();
 
   await expect(page.getByText('You can view this form, but not edit it.')).toBeVisible();
   await expect(getCard(page, 'Name')).toBeVisible();

@@ -118,6 +118,8 @@ test('keeps the form’s title when its field is emptied', async ({ page, openBu
   await page.getByRole('textbox', { name: 'Form title' }).fill(' ');
 
   await expect(page.getByRole('alert')).toContainText('Give your form a title.');
+  await page.keyboard.press('Enter');
+  await expect(getSnackbar(page)).toContainText('Not saved.');
   await closeSheet(page);
   await expect(page.getByTestId('builder-header')).toContainText('Field trip');
 });

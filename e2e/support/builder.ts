@@ -28,7 +28,14 @@ export const test = base.extend<Fixtures>({
       if (responseCount > 0) {
         await google.generateResponses(formId, responseCount);
       }
-      await openForm(page, form.info.title ?? '');
+      await Promise.all([
+        // Until the count is known, every deletion asks for confirmation.
+        page.waitForResponse(
+          (response) => response.url().endsWith('/response-count') && response.ok(),
+          { timeout: 0 },
+        ),
+        openForm(page, form.info.title ?? ''),
+      ]);
       const getForm = async () => ({ items: [], ...(await google.getForm(formId)) }) as Form;
       const listTitles = async () => (await getForm()).items.map((item) => item.title);
       return { formId, getForm, listTitles };

@@ -16,12 +16,12 @@ import { useForm } from '../../hooks/forms/useForm';
 import type { SheetControl } from '../../hooks/useSheet';
 import { useMoveActions } from './actions/useMoveActions';
 import { useBuilder } from './BuilderContext';
-import { useSelectedItem } from './useSelectedItem';
+import { useMenuSubject } from './useSelectedItem';
 
 /** Moves the selected item or section with buttons instead of a drag. */
 export function MoveMenu({ control }: { control: SheetControl }): ReactElement {
   const { t } = useTranslation();
-  const item = useSelectedItem();
+  const item = useMenuSubject(control.isOpen);
   return (
     <BottomSheet
       control={control}

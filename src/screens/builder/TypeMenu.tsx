@@ -17,7 +17,7 @@ import type { SheetControl } from '../../hooks/useSheet';
 import { useBuilder, useBuilderState } from './BuilderContext';
 import { useImagePicker } from './inspector/image/useImagePicker';
 import { useItemFactory } from './inspector/useItemFactory';
-import { useSelectedItem } from './useSelectedItem';
+import { useMenuSubject } from './useSelectedItem';
 
 const MENU_TYPES = [
   'radio',
@@ -45,7 +45,7 @@ export function TypeMenu({ control }: { control: SheetControl }): ReactElement {
   const createItem = useItemFactory();
   const editForm = useEditForm();
   const isOutlineShown = useBuilderState((state) => state.isOutlineShown);
-  const selectedItem = useSelectedItem();
+  const selectedItem = useMenuSubject(control.isOpen);
   // In the outline, an item after a selected page break would split its section unseen.
   const precedingItem = isOutlineShown ? undefined : selectedItem;
   const position = precedingItem

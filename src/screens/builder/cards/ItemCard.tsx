@@ -105,7 +105,7 @@ const useStyles = createStylesHook((colors) => ({
     boxShadow: SHADOW.card,
   },
   selected: { borderColor: colors.primary },
-  dragged: { boxShadow: SHADOW.raised },
+  dragged: { borderColor: colors.border, boxShadow: SHADOW.raised },
   content: {
     gap: SPACING.sm,
     paddingHorizontal: SPACING.lg - BORDER_WIDTH,

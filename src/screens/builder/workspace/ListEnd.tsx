@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 
 import { Button, type ButtonProps } from '../../../components/Button';
 import { EmptyState } from '../../../components/EmptyState';
@@ -15,7 +16,7 @@ export function EmptyForm(): ReactElement {
       title={t('builder.empty.title')}
       message={canEdit ? t('builder.empty.message') : t('builder.empty.viewOnlyMessage')}
     >
-      <AppendButton variant="primary" />
+      <AppendButton variant="primary" style={styles.emptyFormButton} />
     </EmptyState>
   );
 }
@@ -23,7 +24,8 @@ export function EmptyForm(): ReactElement {
 /** Adds at the end of the form, whichever card is selected. */
 export function AppendButton({
   variant = 'secondary',
-}: Pick<ButtonProps, 'variant'>): ReactElement | null {
+  style,
+}: Pick<ButtonProps, 'variant' | 'style'>): ReactElement | null {
   const { t } = useTranslation();
   const { selectItem, openTypeMenu } = useBuilder();
   const canEdit = useFormState((state) => state.canEdit);
@@ -34,6 +36,17 @@ export function AppendButton({
   }
 
   return canEdit ? (
-    <Button variant={variant} icon="add" label={t('builder.add.question')} onPress={handlePress} />
+    <Button
+      variant={variant}
+      icon="add"
+      label={t('builder.add.question')}
+      onPress={handlePress}
+      style={style}
+    />
   ) : null;
 }
+
+const styles = StyleSheet.create({
+  // At full width it would run under the floating button on a small phone.
+  emptyFormButton: { alignSelf: 'center' },
+});

@@ -1,6 +1,6 @@
 import { memo, type ReactElement, useMemo } from 'react';
 import { StyleSheet } from 'react-native';
-import { Gesture, GestureDetector } from 'react-native-gesture-handler';
+import { Gesture, GestureDetector, State } from 'react-native-gesture-handler';
 import Animated, {
   interpolate,
   useAnimatedStyle,
@@ -31,7 +31,7 @@ export const Workspace = memo(function Workspace(): ReactElement {
       Gesture.Pinch()
         // Android's list would otherwise start to scroll first, which cancels the pinch.
         .onTouchesMove((event, stateManager) => {
-          if (event.numberOfTouches === 2) {
+          if (event.numberOfTouches === 2 && event.state !== State.ACTIVE) {
             stateManager.activate();
           }
         })
