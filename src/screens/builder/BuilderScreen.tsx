@@ -15,6 +15,7 @@ import { BuilderContext, createBuilderController } from './BuilderContext';
 import { ItemInspector } from './ItemInspector';
 import { MoveMenu } from './MoveMenu';
 import { TypeMenu } from './TypeMenu';
+import { useBuilderBackButton } from './useBuilderBackButton';
 import { Workspace } from './workspace/Workspace';
 
 export function BuilderScreen(): ReactElement {
@@ -32,6 +33,7 @@ export function BuilderScreen(): ReactElement {
       openTypeMenu: typeSheet.open,
     }),
   );
+  useBuilderBackButton(controller);
 
   return (
     <BuilderContext value={controller}>

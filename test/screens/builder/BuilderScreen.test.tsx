@@ -1,12 +1,14 @@
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { range } from 'es-toolkit';
+import { BackHandler } from 'react-native';
 import { createStore } from 'zustand';
 
+import type { Item } from '../../../src/domain/forms/types';
 import { BuilderScreen } from '../../../src/screens/builder/BuilderScreen';
 import { useCardAccessibility } from '../../../src/screens/builder/cards/useCardAccessibility';
 import type { AccountServices } from '../../../src/services/accountServices';
-import { buildTextItem } from '../../support/formBuilders';
+import { buildSectionItem, buildTextItem } from '../../support/formBuilders';
 import { createFormsHarness, type FormsHarness } from '../../support/formsHarness';
 import { renderWithProviders } from '../../support/renderWithProviders';
 
@@ -27,11 +29,11 @@ beforeEach(async () => {
 
 afterEach(() => harness.forms.stop());
 
-async function renderBuilder(itemCount: number) {
+async function renderBuilder(itemCount: number, ...extraItems: Item[]) {
   const items = range(1, itemCount + 1).map((number) =>
     buildTextItem({ itemId: String(number).padStart(8, '0'), title: `Q${number}` }),
   );
-  const form = await harness.addSyncedForm({ items });
+  const form = await harness.addSyncedForm({ items: [...items, ...extraItems] });
   harness.setOnline(false);
   const alerts = {
     countStore: createStore(() => new Map()),
@@ -100,4 +102,15 @@ it('offers no screen reader action that moves a card beyond the list', async () 
   expect(getCard('Q1').props.accessibilityActions).toEqual([
     { name: 'toggleRequired', label: 'Make required' },
   ]);
+});
+
+it('expands the outline on the Android back button', async () => {
+  const addListener = jest.spyOn(BackHandler, 'addEventListener');
+  await renderBuilder(1, buildSectionItem());
+  fireEvent.press(screen.getAllByRole('button', { name: 'Show outline' })[0]);
+  expect(screen.queryByTestId('builder-card')).toBeNull();
+
+  act(() => addListener.mock.calls.forEach(([, listener]) => listener()));
+
+  expect(getCard('Q1')).toBeOnTheScreen();
 });
