@@ -1,7 +1,9 @@
 import assert from 'node:assert/strict';
 
 import type { Form } from '../../src/domain/forms/types';
+import type { BatchUpdate } from '../../src/lib/api/formsApi';
 import type { FormState } from '../../src/services/forms/types';
+import { FakeFormsServer } from '../support/fakeFormsApi';
 import { checkReapply } from './checkReapply';
 import { listFacts, listPictures, serializeContent } from './formFacts';
 
@@ -46,9 +48,16 @@ export class EditorOracle {
     }
   }
 
-  observeBatchSent() {
+  observeBatchSent(body: BatchUpdate) {
     const baseContent = serializeContent(this.state!.baseForm);
     this.sentPathsByBaseContent.set(baseContent, new Set(this.editedPaths));
+    // The co-editor may make the very edits of a partial batch, whose result was never displayed.
+    if (this.hasRejectedBatch) {
+      const server = new FakeFormsServer();
+      const { formId, revisionId } = server.getForm(server.importForm(this.state!.baseForm));
+      const { form } = server.batchUpdate(formId, { ...body, requiredRevisionId: revisionId });
+      this.seenContents.add(serializeContent(form));
+    }
   }
 
   observeDiscard() {
@@ -72,9 +81,9 @@ export class EditorOracle {
       'a batch removed a picture that its editor had not seen',
     );
     const content = serializeContent(formAfter);
-    // After a rejection, or around an upload, the queue is sent in parts that were never shown.
+    // A queue with several uploads is sent in parts, whose results may never have been displayed.
     assert(
-      this.hasRejectedBatch || uploadCount > 0 || this.seenContents.has(content),
+      uploadCount > 0 || this.seenContents.has(content),
       'a batch produced a form that its editor never displayed',
     );
     this.commitsByBaseIndex.set(this.history.length - 1, formAfter);

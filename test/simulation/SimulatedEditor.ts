@@ -133,14 +133,21 @@ export class SimulatedEditor {
   }
 
   private async startService() {
+    const formsApi = createFakeFormsApi(this.google, (method, execute) =>
+      this.network.sendCall(method, execute),
+    );
     this.forms = await createFormsService({
       accountSub: 'account',
       database: this.database,
       connectionStore: this.connectionStore,
       diagnostics: { reportFailure: (_area, error) => this.reportError(error) },
-      formsApi: createFakeFormsApi(this.google, (method, execute) =>
-        this.network.sendCall(method, execute),
-      ),
+      formsApi: {
+        ...formsApi,
+        batchUpdate: (formId, body) => {
+          this.google.runCheck(() => this.oracle.observeBatchSent(body));
+          return formsApi.batchUpdate(formId, body);
+        },
+      },
     });
   }
 
