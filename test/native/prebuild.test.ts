@@ -50,6 +50,12 @@ beforeAll(async () => {
 
 afterAll(() => rmSync(outputDirectory, { recursive: true }));
 
+it('leaves package.json unchanged', () => {
+  expect(readOutput('package.json')).toBe(
+    readFileSync(path.join(PROJECT_DIRECTORY, 'package.json'), 'utf8'),
+  );
+});
+
 describe('iOS project', () => {
   it('has a widget extension that shares the app group', () => {
     expect(readOutput('ios/Formfold.xcodeproj/project.pbxproj')).toContain('app.formfold.widgets');
@@ -98,6 +104,20 @@ describe('iOS project', () => {
   it('rotates on an iPad', () => {
     expect(readPlist('Formfold/Info.plist')['UISupportedInterfaceOrientations~ipad']).toHaveLength(
       4,
+    );
+  });
+
+  it('allows plain HTTP only on the local network', () => {
+    expect(readPlist('Formfold/Info.plist').NSAppTransportSecurity).toEqual({
+      NSAllowsArbitraryLoads: false,
+      NSAllowsLocalNetworking: true,
+    });
+  });
+
+  it('excludes the directory that expo-sqlite uses from backups', async () => {
+    expect(await listLinkedPackages('ios')).toContain('backup-exclusion');
+    expect(readOutput('node_modules/expo-sqlite/ios/SQLiteModule.swift')).toContain(
+      'documentDirectory?.appendingPathComponent("SQLite")',
     );
   });
 
