@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import { SPACING } from '../config/layout';
+import { useOverlays } from '../context/OverlayContext';
 import { useServices } from '../context/ServicesContext';
 import { useAsyncAction } from '../hooks/useAsyncAction';
 import { useConnection } from '../hooks/useConnection';
@@ -23,8 +24,9 @@ export function ConnectionBanner({
 }: ConnectionBannerProps): ReactElement | null {
   const { t } = useTranslation();
   const { session } = useServices();
+  const { runSystemModal } = useOverlays();
   const { isOnline, isSessionExpired } = useConnection();
-  const [reconnect, isReconnecting] = useAsyncAction(session.signIn);
+  const [reconnect, isReconnecting] = useAsyncAction(() => runSystemModal(session.signIn));
 
   if (!isOnline) {
     const message = offlineMessage ?? t('common.offline');

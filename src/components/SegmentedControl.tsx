@@ -1,10 +1,13 @@
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
+import { Platform, View } from 'react-native';
 
 import { RADIUS, SIZE, SPACING } from '../config/layout';
 import { createStylesHook } from '../context/ThemeContext';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
+
+// React Native gives `tab` no trait on iOS, so VoiceOver would read a segment as plain text.
+const TAB_ROLE = Platform.OS === 'ios' ? 'button' : 'tab';
 
 export interface Segment<Value> {
   value: Value;
@@ -36,7 +39,7 @@ export function SegmentedControl<Value extends string | number>({
         return (
           <Touchable
             key={segment.value}
-            role={segmentRole}
+            role={isTabList ? TAB_ROLE : 'radio'}
             aria-selected={isTabList ? isSelected : undefined}
             aria-checked={isTabList ? undefined : isSelected}
             onPress={() => onSelect(segment.value)}

@@ -1,8 +1,18 @@
-import { type ReactElement, type ReactNode, type Ref, useState } from 'react';
+import {
+  type ReactElement,
+  type ReactNode,
+  type Ref,
+  use,
+  useEffect,
+  useImperativeHandle,
+  useRef,
+  useState,
+} from 'react';
 import { type StyleProp, TextInput, type TextInputProps, View, type ViewStyle } from 'react-native';
 
 import { RADIUS, SIZE, SPACING } from '../config/layout';
 import { MAX_FONT_SCALE, TYPOGRAPHY } from '../config/typography';
+import { SheetOpeningContext } from '../context/SheetOpeningContext';
 import { createStylesHook, useColors, useThemeScheme } from '../context/ThemeContext';
 import { FieldError } from './FieldError';
 
@@ -28,18 +38,35 @@ export function TextField({
   style,
   onFocus,
   onBlur,
+  autoFocus = false,
+  ref,
   ...inputProps
 }: TextFieldProps): ReactElement {
   const styles = useStyles();
   const colors = useColors();
   const scheme = useThemeScheme();
   const [isFocused, setIsFocused] = useState(false);
+  const inputRef = useRef<TextInput>(null);
+  useImperativeHandle<TextInput | null, TextInput | null>(ref, () => inputRef.current, []);
+
+  // While a sheet opens, its field is measured below the window and would be scrolled out of view,
+  // and Android shows no keyboard for a window that does not have the focus yet.
+  const isSheetOpening = use(SheetOpeningContext);
+  const [isFocusDeferred] = useState(autoFocus && isSheetOpening);
+  const hasFocusedRef = useRef(false);
+  useEffect(() => {
+    if (isFocusDeferred && !isSheetOpening && !hasFocusedRef.current) {
+      inputRef.current?.focus();
+    }
+  }, [isFocusDeferred, isSheetOpening]);
 
   return (
     <View style={[styles.container, containerStyle]}>
       <View style={[styles.frame, isFocused && styles.focused, isInvalid && styles.invalid]}>
         {leading}
         <TextInput
+          ref={inputRef}
+          autoFocus={autoFocus && !isFocusDeferred}
           aria-label={label}
           placeholder={label}
           placeholderTextColor={colors.textSecondary}
@@ -47,6 +74,7 @@ export function TextField({
           keyboardAppearance={scheme}
           maxFontSizeMultiplier={MAX_FONT_SCALE}
           onFocus={(event) => {
+            hasFocusedRef.current = true;
             setIsFocused(true);
             onFocus?.(event);
           }}

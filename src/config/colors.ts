@@ -79,6 +79,8 @@ const DARK_COLORS: Colors = {
 
 export const COLORS: Record<ColorScheme, Colors> = { light: LIGHT_COLORS, dark: DARK_COLORS };
 
+export const SCRIM_OPACITY = 0.5;
+
 export const HEADER_GRADIENT = {
   colors: ['#16215C', '#2B4ED8', '#4A6BF0'],
   locations: [0, 0.75, 1],

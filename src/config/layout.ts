@@ -18,6 +18,7 @@ export const SIZE = {
   tabBar: 60,
   readableWidth: 680,
   tabletBreakpoint: 768,
+  compactHeightBreakpoint: 480,
 } as const;
 
 export const SHADOW = {

@@ -1,8 +1,12 @@
+import { delay } from 'es-toolkit';
 import { createContext, type ReactElement, type ReactNode, useState } from 'react';
+import { Platform } from 'react-native';
 import { createStore, type StoreApi } from 'zustand';
 
 import { getErrorMessage } from '../i18n/getErrorMessage';
 import { useRequiredContext } from './useRequiredContext';
+
+const IOS_DISMISSAL_DURATION_MS = 600;
 
 export interface SnackbarRequest {
   message: string;
@@ -24,6 +28,8 @@ export interface OverlayState {
   confirmation: (ConfirmationRequest & { onAnswer: (isConfirmed: boolean) => void }) | null;
   /** Mounted `OverlayHost`s, bottom to top. */
   hostIds: string[];
+  /** Calls of `runSystemModal` that have not finished. */
+  systemModalCount: number;
   /** The floating button on the focused screen, which the snackbar must not cover. */
   floatingButton: 'compact' | 'extended' | null;
 }
@@ -35,6 +41,11 @@ export interface Overlays {
   /** Shows a snackbar that describes `error` in the user's words. */
   showError(error: unknown): void;
   requestConfirmation(request: ConfirmationRequest): Promise<boolean>;
+  /**
+   * Runs a call that presents the system's photo picker, share sheet or sign-in browser. iOS drops
+   * a sheet that opens meanwhile, so sheets that open or close by themselves wait for this.
+   */
+  runSystemModal<Result>(presentModal: () => Promise<Result>): Promise<Result>;
 }
 
 const OverlayContext = createContext<Overlays | null>(null);
@@ -54,6 +65,7 @@ function createOverlays(): Overlays {
     snackbar: null,
     confirmation: null,
     hostIds: [],
+    systemModalCount: 0,
     floatingButton: null,
   }));
 
@@ -74,11 +86,25 @@ function createOverlays(): Overlays {
     });
   }
 
+  async function runSystemModal<Result>(presentModal: () => Promise<Result>): Promise<Result> {
+    store.setState((state) => ({ systemModalCount: state.systemModalCount + 1 }));
+    try {
+      return await presentModal();
+    } finally {
+      // The call settles when the dismissal starts, and nothing reports its end.
+      if (Platform.OS === 'ios') {
+        await delay(IOS_DISMISSAL_DURATION_MS);
+      }
+      store.setState((state) => ({ systemModalCount: state.systemModalCount - 1 }));
+    }
+  }
+
   return {
     store,
     showSnackbar: replaceSnackbar,
     dismissSnackbar: () => replaceSnackbar(null),
     showError: (error) => replaceSnackbar({ message: getErrorMessage(error) }),
     requestConfirmation,
+    runSystemModal,
   };
 }

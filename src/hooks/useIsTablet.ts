@@ -2,6 +2,8 @@ import { useWindowDimensions } from 'react-native';
 
 import { SIZE } from '../config/layout';
 
+/** A phone in landscape is as wide as a tablet, but too short for a side pane. */
 export function useIsTablet(): boolean {
-  return useWindowDimensions().width >= SIZE.tabletBreakpoint;
+  const { width, height } = useWindowDimensions();
+  return width >= SIZE.tabletBreakpoint && height >= SIZE.compactHeightBreakpoint;
 }

@@ -12,16 +12,16 @@ import { TemplatePickerScreen } from '../screens/templatePicker/TemplatePickerSc
 import { FormLayout } from './FormLayout';
 import { FormTabs } from './FormTabs';
 import { HomeTabs } from './HomeTabs';
-import { LINKING } from './linking';
+import type { RootLinking } from './linking';
 import type { FormParams, RootStackParams } from './routes';
 
 const Stack = createNativeStackNavigator<RootStackParams>();
 const NAVIGATION_THEMES = { light: buildTheme('light'), dark: buildTheme('dark') };
 
 /** The screens of a signed-in account. */
-export function RootNavigator(): ReactElement {
+export function RootNavigator({ linking }: { linking: RootLinking }): ReactElement {
   return (
-    <NavigationContainer linking={LINKING} theme={NAVIGATION_THEMES[useThemeScheme()]}>
+    <NavigationContainer linking={linking} theme={NAVIGATION_THEMES[useThemeScheme()]}>
       <Stack.Navigator screenOptions={{ headerShown: false }}>
         <Stack.Screen name="Home" component={HomeTabs} />
         <Stack.Screen name="TemplatePicker" component={TemplatePickerScreen} />
@@ -29,6 +29,8 @@ export function RootNavigator(): ReactElement {
         <Stack.Screen
           name="Form"
           component={FormTabs}
+          // An alert for another form pushes a screen, and so unmounts no open sheet or draft.
+          getId={({ params }) => params.localId}
           layout={renderFormLayout}
           // From iOS 26 a swipe anywhere goes back, which would take the Builder's swipe right.
           options={{ fullScreenGestureEnabled: false }}

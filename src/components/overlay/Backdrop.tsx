@@ -3,5 +3,13 @@ import { Pressable, StyleSheet } from 'react-native';
 
 /** Receives taps outside a sheet or dialog. Screen readers use the content's own close button. */
 export function Backdrop({ onPress }: { onPress: () => void }): ReactElement {
-  return <Pressable aria-hidden tabIndex={-1} onPress={onPress} style={StyleSheet.absoluteFill} />;
+  return (
+    <Pressable
+      accessible={false}
+      aria-hidden
+      tabIndex={-1}
+      onPress={onPress}
+      style={StyleSheet.absoluteFill}
+    />
+  );
 }

@@ -1,13 +1,13 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Modal, ScrollView, StyleSheet, View } from 'react-native';
+import { ScrollView, View } from 'react-native';
 
 import { RADIUS, SHADOW, SPACING } from '../../config/layout';
 import type { ConfirmationRequest } from '../../context/OverlayContext';
 import { createStylesHook } from '../../context/ThemeContext';
 import { Button } from '../Button';
 import { Text } from '../Text';
-import { Backdrop } from './Backdrop';
+import { DialogLayer } from './DialogLayer';
 
 interface ConfirmationDialogProps extends ConfirmationRequest {
   onAnswer: (isConfirmed: boolean) => void;
@@ -25,45 +25,32 @@ export function ConfirmationDialog({
   const { t } = useTranslation();
   const styles = useStyles();
   return (
-    <Modal
-      aria-label={title}
-      transparent
-      statusBarTranslucent
-      navigationBarTranslucent
-      supportedOrientations={['portrait', 'landscape']}
-      onRequestClose={() => onAnswer(false)}
-    >
-      <View style={styles.root}>
-        <View style={[StyleSheet.absoluteFill, styles.scrim]} />
-        <Backdrop onPress={() => onAnswer(false)} />
-        <View role="alertdialog" aria-label={title} style={styles.dialog}>
-          <ScrollView alwaysBounceVertical={false} contentContainerStyle={styles.content}>
-            <Text role="heading" variant="heading">
-              {title}
-            </Text>
-            <Text color="textSecondary" style={styles.message}>
-              {message}
-            </Text>
-            <Button
-              variant={isDestructive ? 'danger' : 'primary'}
-              label={confirmLabel}
-              onPress={() => onAnswer(true)}
-            />
-            <Button
-              variant="neutral"
-              label={cancelLabel ?? t('common.cancel')}
-              onPress={() => onAnswer(false)}
-            />
-          </ScrollView>
-        </View>
+    <DialogLayer label={title} onCancel={() => onAnswer(false)}>
+      <View role="alertdialog" aria-label={title} style={styles.dialog}>
+        <ScrollView alwaysBounceVertical={false} contentContainerStyle={styles.content}>
+          <Text role="heading" variant="heading">
+            {title}
+          </Text>
+          <Text color="textSecondary" style={styles.message}>
+            {message}
+          </Text>
+          <Button
+            variant={isDestructive ? 'danger' : 'primary'}
+            label={confirmLabel}
+            onPress={() => onAnswer(true)}
+          />
+          <Button
+            variant="neutral"
+            label={cancelLabel ?? t('common.cancel')}
+            onPress={() => onAnswer(false)}
+          />
+        </ScrollView>
       </View>
-    </Modal>
+    </DialogLayer>
   );
 }
 
 const useStyles = createStylesHook((colors) => ({
-  root: { flex: 1, alignItems: 'center', justifyContent: 'center', padding: SPACING.xl },
-  scrim: { backgroundColor: colors.backdrop, opacity: 0.5 },
   dialog: {
     width: '100%',
     maxWidth: 400,

@@ -1,9 +1,11 @@
 import { type ReactElement, useEffect } from 'react';
 import { KeyboardStickyView } from 'react-native-keyboard-controller';
 import Animated, { FadeIn } from 'react-native-reanimated';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { DURATION_MS, RADIUS, SIZE, SPACING } from '../../config/layout';
 import { type OverlayState, type SnackbarRequest, useOverlays } from '../../context/OverlayContext';
+import { useServices } from '../../context/ServicesContext';
 import { createStylesHook } from '../../context/ThemeContext';
 import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { Text } from '../Text';
@@ -20,6 +22,8 @@ interface SnackbarProps {
 export function Snackbar({ request, bottomInset, floatingButton }: SnackbarProps): ReactElement {
   const styles = useStyles();
   const { store, dismissSnackbar } = useOverlays();
+  const { connectionStore } = useServices();
+  const { left, right } = useSafeAreaInsets();
   const { message, action } = request;
   useAnnouncement(message);
 
@@ -27,6 +31,17 @@ export function Snackbar({ request, bottomInset, floatingButton }: SnackbarProps
     const timer = setTimeout(dismissSnackbar, SNACKBAR_TIMEOUT_MS);
     return () => clearTimeout(timer);
   }, [request, dismissSnackbar]);
+
+  // Timers stop in the background, and an offer to undo keeps its edit from being sent.
+  useEffect(
+    () =>
+      connectionStore.subscribe(({ isForeground }) => {
+        if (!isForeground && request.onDismiss) {
+          dismissSnackbar();
+        }
+      }),
+    [connectionStore, request, dismissSnackbar],
+  );
 
   function handleActionPress(): void {
     store.setState({ snackbar: null });
@@ -36,7 +51,11 @@ export function Snackbar({ request, bottomInset, floatingButton }: SnackbarProps
   return (
     <KeyboardStickyView
       offset={{ opened: bottomInset }}
-      style={[styles.anchor, { bottom: bottomInset }, floatingButton && styles[floatingButton]]}
+      style={[
+        styles.anchor,
+        { left, right, bottom: bottomInset },
+        floatingButton && styles[floatingButton],
+      ]}
     >
       <Animated.View
         role="status"
@@ -64,8 +83,6 @@ const FLOATING_BUTTON_MARGIN = SPACING.lg + SIZE.floatingButton + SPACING.md;
 const useStyles = createStylesHook((colors) => ({
   anchor: {
     position: 'absolute',
-    left: 0,
-    right: 0,
     marginLeft: SPACING.lg,
     marginRight: SPACING.lg,
     marginBottom: SPACING.lg,

@@ -15,7 +15,11 @@ export function useConflictPrompt({ isOpen, open, close }: SheetControl): void {
   const { t } = useTranslation();
   const { store, showSnackbar, dismissSnackbar } = useOverlays();
   const hasConflict = useFormState((state) => state.syncState === 'conflict');
-  const hasModal = useStore(store, (state) => state.hostIds.length > 1 || !!state.confirmation);
+  const hasModal = useStore(
+    store,
+    (state) =>
+      state.hostIds.length > 1 || state.confirmation !== null || state.systemModalCount > 0,
+  );
   const isFocused = useIsFocused();
   const hasOpenedRef = useRef(false);
 

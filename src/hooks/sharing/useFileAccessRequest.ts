@@ -15,7 +15,7 @@ interface RequestedFile {
 export function useFileAccessRequest(): (file: RequestedFile) => Promise<boolean> {
   const { t } = useTranslation();
   const { session } = useServices();
-  const { requestConfirmation } = useOverlays();
+  const { requestConfirmation, runSystemModal } = useOverlays();
   const queryClient = useQueryClient();
 
   return async ({ localId, formId, title }) => {
@@ -24,7 +24,9 @@ export function useFileAccessRequest(): (file: RequestedFile) => Promise<boolean
       message: t('share.fileAccess.message', { title: title || t('common.untitledForm') }),
       confirmLabel: t('share.fileAccess.action'),
     });
-    const isGranted = isConfirmed && (await session.requestAccess({ access: 'pickFile', formId }));
+    const isGranted =
+      isConfirmed &&
+      (await runSystemModal(() => session.requestAccess({ access: 'pickFile', formId })));
     if (isGranted) {
       await queryClient.invalidateQueries({ queryKey: getQueryKey('sharing', localId) });
     }

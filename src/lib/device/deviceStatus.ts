@@ -13,6 +13,12 @@ export function createDeviceStatus(apiUrl: string): DeviceStatus {
     reachabilityUrl: `${apiUrl}/health`,
     reachabilityTest: (response) => Promise.resolve(response.ok),
   });
+  // iOS reports no network change to a suspended app.
+  AppState.addEventListener('change', (state) => {
+    if (state === 'active') {
+      void NetInfo.refresh();
+    }
+  });
 
   return {
     addOnlineListener(listener) {

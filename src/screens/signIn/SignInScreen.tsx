@@ -19,6 +19,7 @@ export function SignInScreen(): ReactElement {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const isTablet = useIsTablet();
+  const sidePadding = { paddingHorizontal: SPACING.xl + Math.max(insets.left, insets.right) };
 
   return (
     <LinearGradient {...HEADER_GRADIENT} style={styles.screen}>
@@ -27,7 +28,12 @@ export function SignInScreen(): ReactElement {
         bounces={false}
         contentContainerStyle={[styles.content, isTablet && styles.tabletContent]}
       >
-        <View style={[styles.hero, isTablet ? styles.tabletHero : { marginTop: insets.top }]}>
+        <View
+          style={[
+            styles.hero,
+            isTablet ? styles.tabletHero : { ...sidePadding, marginTop: insets.top },
+          ]}
+        >
           <View style={styles.brand}>
             <Logo size={44} />
             <Text variant="heading" color="onGradient" style={styles.appName}>
@@ -39,7 +45,9 @@ export function SignInScreen(): ReactElement {
         <View
           style={[
             styles.panel,
-            isTablet ? styles.tabletPanel : { paddingBottom: insets.bottom + SPACING.xl },
+            isTablet
+              ? styles.tabletPanel
+              : { ...sidePadding, paddingBottom: insets.bottom + SPACING.xl },
           ]}
         >
           <SignInPrompt />

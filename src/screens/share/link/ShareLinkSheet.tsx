@@ -19,10 +19,10 @@ interface ShareLinkSheetProps {
 export function ShareLinkSheet({ control, actions }: ShareLinkSheetProps): ReactElement {
   const { t } = useTranslation();
   const { isOnline } = useConnection();
-  const { showError } = useOverlays();
+  const { runSystemModal, showError } = useOverlays();
 
   function closeAndRun(action: () => Promise<void>): void {
-    control.close(() => void action().catch(showError));
+    control.close(() => void runSystemModal(action).catch(showError));
   }
 
   return (

@@ -57,7 +57,7 @@ async function typeText(label: string, text: string) {
 }
 
 function openTab(name: string) {
-  return act(async () => fireEvent.press(screen.getByRole('tab', { name })));
+  return act(async () => fireEvent.press(screen.getByRole('button', { name })));
 }
 
 it('shows the raw text while it saves the cleaned text', async () => {

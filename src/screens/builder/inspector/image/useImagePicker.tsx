@@ -26,7 +26,7 @@ interface CropRequest {
 export function useImagePicker(): ImagePicker {
   const { t } = useTranslation();
   const { forms } = useAccountServices();
-  const { showSnackbar, showError } = useOverlays();
+  const { showSnackbar, showError, runSystemModal } = useOverlays();
   const localId = useFormLocalId();
   const [cropRequest, setCropRequest] = useState<CropRequest | null>(null);
 
@@ -48,7 +48,7 @@ export function useImagePicker(): ImagePicker {
 
   async function pickImage(): Promise<string | null> {
     try {
-      const photo = await pickPhoto();
+      const photo = await runSystemModal(pickPhoto);
       const base64 = photo && (await requestCrop(photo));
       return base64 === null ? null : await forms.saveImage(localId, base64);
     } catch (error) {
