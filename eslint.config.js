@@ -42,7 +42,17 @@ module.exports = defineConfig([
     },
   },
   { files: ['**/*.js'], languageOptions: { globals: { __dirname: 'readonly' } } },
-  { files: ['**/*.{ts,tsx}'], rules: { '@typescript-eslint/no-explicit-any': 'error' } },
+  {
+    files: ['**/*.{ts,tsx}'],
+    rules: {
+      '@typescript-eslint/no-explicit-any': 'error',
+      // React Navigation's route types are registered by extending its interface.
+      '@typescript-eslint/no-empty-object-type': [
+        'error',
+        { allowInterfaces: 'with-single-extends' },
+      ],
+    },
+  },
   {
     files: [...RELEASE_SOURCE, 'dev/**/*.{ts,tsx}'],
     languageOptions: { parser: typescriptEslint.parser, parserOptions: { projectService: true } },
