@@ -13,6 +13,7 @@ import {
 } from 'react-native-reanimated';
 
 import { SIZE, SPACING } from '../../../config/layout';
+import { useIsCompactHeight } from '../../../hooks/useIsCompactHeight';
 
 interface ScrollControl {
   scrollRef: AnimatedRef<KeyboardAwareScrollViewRef>;
@@ -27,11 +28,13 @@ export function InspectorScrollView({ children }: { children: ReactNode }): Reac
   const scrollOffset = useSharedValue(0);
   const handleScroll = useAnimatedScrollHandler((event) => scrollOffset.set(event.contentOffset.y));
   const scrollControl = useMemo(() => ({ scrollRef, scrollOffset }), [scrollRef, scrollOffset]);
+  // In landscape only one line fits between the tabs and the keyboard.
+  const keyboardGap = useIsCompactHeight() ? SPACING.sm : SIZE.field + SPACING.xl;
   return (
     <KeyboardAwareScrollView
       ref={scrollRef}
       onScroll={handleScroll}
-      bottomOffset={SIZE.field + SPACING.xl}
+      bottomOffset={keyboardGap}
       keyboardShouldPersistTaps="handled"
       contentContainerStyle={styles.content}
     >
