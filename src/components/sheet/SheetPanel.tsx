@@ -82,6 +82,8 @@ export function SheetPanel({
         // The `layout` mode grows a short sheet by the keyboard's height.
         <KeyboardAwareScrollView
           mode="layout"
+          // A hardware keyboard can then scroll content that has no control.
+          tabIndex={0}
           bottomOffset={SIZE.field}
           keyboardShouldPersistTaps="handled"
           alwaysBounceVertical={false}
