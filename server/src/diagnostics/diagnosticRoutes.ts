@@ -7,7 +7,7 @@ const versionSchema = z.string().regex(/^(\d{1,5}(\.\d{1,5}){0,3}|unknown)$/);
 
 const diagnosticReportSchema = z
   .strictObject({
-    area: z.enum(['sync', 'sharing']),
+    area: z.enum(['sync', 'sharing', 'crash']),
     errorCode: z.enum([
       ...errorCodeSchema.options,
       'network_unreachable',
