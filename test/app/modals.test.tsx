@@ -47,7 +47,7 @@ it('stacks a native modal on a sheet for a confirmation only on Android', async 
 
   await pressText('Delete');
 
-  await screen.findByText('Delete “Your full name”?');
+  await screen.findByText('Delete this question?');
   expect(screen.getAllByTestId('native-modal').length).toBe(Platform.OS === 'android' ? 2 : 1);
 });
 

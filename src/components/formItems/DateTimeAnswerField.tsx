@@ -18,6 +18,8 @@ import { Touchable } from '../Touchable';
 
 interface DateTimeAnswerFieldProps {
   mode: DateTimeMode;
+  /** Whether the year of a date is shown. `answer` always has one. */
+  hasYear?: boolean;
   /** The accessibility label. */
   label: string;
   placeholder: string;
@@ -30,6 +32,7 @@ interface DateTimeAnswerFieldProps {
 /** Shows a date or time answer, and opens the system picker to change it. */
 export function DateTimeAnswerField({
   mode,
+  hasYear = false,
   label,
   placeholder,
   clearLabel,
@@ -41,7 +44,7 @@ export function DateTimeAnswerField({
   const colorScheme = useThemeScheme();
   const [isPickerOpen, setIsPickerOpen] = useState(false);
   const date = answer === null ? null : parseDateTimeAnswer(answer, mode);
-  const valueText = date ? formatValue(date, mode) : placeholder;
+  const valueText = date ? formatValue(date, mode, hasYear) : placeholder;
 
   function togglePicker(): void {
     Keyboard.dismiss();
@@ -84,8 +87,9 @@ export function DateTimeAnswerField({
   );
 }
 
-function formatValue(date: Date, mode: DateTimeMode): string {
-  return mode === 'date' ? format(date, 'EEE d MMM yyyy') : formatClockTime(date.getTime());
+function formatValue(date: Date, mode: DateTimeMode, hasYear: boolean): string {
+  const datePattern = hasYear ? 'EEE d MMM yyyy' : 'd MMMM';
+  return mode === 'date' ? format(date, datePattern) : formatClockTime(date.getTime());
 }
 
 const useStyles = createStylesHook((colors) => ({

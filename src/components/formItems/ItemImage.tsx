@@ -12,20 +12,23 @@ import { Text } from '../Text';
 import { useImageRecovery } from './useImageRecovery';
 
 const DEFAULT_ASPECT_RATIO = 16 / 9;
-const DEFAULT_MAX_HEIGHT = 240;
+const MAX_HEIGHT = 240;
 
 interface ItemImageProps {
   image: FormImage;
-  maxHeight?: number;
+  /** The width and the maximum height of an option's image. */
+  thumbnailSize?: number;
 }
 
 /** An image of the open form: a photo that awaits upload, or Google's copy. */
-export function ItemImage({ image, maxHeight = DEFAULT_MAX_HEIGHT }: ItemImageProps): ReactElement {
+export function ItemImage({ image, thumbnailSize }: ItemImageProps): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles();
   const { uri, placeholderUri } = useImageSource(image);
   const { hasFailed, reportFailure, reportSuccess } = useImageRecovery(uri);
   const [aspectRatio, setAspectRatio] = useState(DEFAULT_ASPECT_RATIO);
+  const frameStyle = [styles.frame, { width: thumbnailSize }];
+  const maxHeight = thumbnailSize ?? MAX_HEIGHT;
 
   function handleLoad({ source }: ImageLoadEventData): void {
     setAspectRatio(source.width / source.height);
@@ -34,16 +37,18 @@ export function ItemImage({ image, maxHeight = DEFAULT_MAX_HEIGHT }: ItemImagePr
 
   if (hasFailed) {
     return (
-      <View style={[styles.frame, styles.failure]}>
+      <View style={[frameStyle, styles.failure]}>
         <Icon name="image-outline" size={24} />
-        <Text variant="caption" color="textSecondary" style={styles.failureMessage}>
-          {t('builder.imageUnavailable')}
-        </Text>
+        {thumbnailSize === undefined && (
+          <Text variant="caption" color="textSecondary" style={styles.failureMessage}>
+            {t('builder.imageUnavailable')}
+          </Text>
+        )}
       </View>
     );
   }
   return (
-    <View style={styles.frame}>
+    <View style={frameStyle}>
       <Image
         source={uri}
         placeholder={placeholderUri}

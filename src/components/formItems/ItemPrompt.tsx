@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { SPACING } from '../../config/layout';
+import { getItemImage } from '../../domain/forms/getItemImage';
 import { isQuestionItem } from '../../domain/forms/questions';
 import type { Item } from '../../domain/forms/types';
 import { Text } from '../Text';
@@ -28,7 +29,7 @@ export function ItemPrompt({
 }: ItemPromptProps): ReactElement {
   const { t } = useTranslation();
   const { title, description, videoItem } = item;
-  const image = (item.imageItem ?? item.questionItem ?? item.questionGroupItem)?.image;
+  const image = getItemImage(item);
   const hasTitle = Boolean(title) || isQuestionItem(item);
 
   return (

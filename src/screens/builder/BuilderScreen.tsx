@@ -10,12 +10,14 @@ import { FormSettingsSheet } from '../../components/formMenu/FormSettingsSheet';
 import { Screen } from '../../components/Screen';
 import { SPACING } from '../../config/layout';
 import { useFormState } from '../../hooks/forms/useFormState';
+import { useIsTablet } from '../../hooks/useIsTablet';
 import { useSheet } from '../../hooks/useSheet';
 import { BuilderContext, createBuilderController } from './BuilderContext';
 import { ItemInspector } from './ItemInspector';
 import { MoveMenu } from './MoveMenu';
 import { TypeMenu } from './TypeMenu';
 import { useBuilderBackButton } from './useBuilderBackButton';
+import { useStableCallback } from './useStableCallback';
 import { Workspace } from './workspace/Workspace';
 
 export function BuilderScreen(): ReactElement {
@@ -25,9 +27,12 @@ export function BuilderScreen(): ReactElement {
   const moveSheet = useSheet();
   const settingsSheet = useSheet();
   const typeSheet = useSheet();
+  const isTablet = useIsTablet();
+  // A tablet's side pane follows the selection, so it needs no opening.
+  const openInspector = useStableCallback(() => !isTablet && inspectorSheet.open());
   const [controller] = useState(() =>
     createBuilderController({
-      openInspector: inspectorSheet.open,
+      openInspector,
       openMoveMenu: moveSheet.open,
       openSettings: settingsSheet.open,
       openTypeMenu: typeSheet.open,

@@ -14,12 +14,16 @@ import { useIsTablet } from '../../hooks/useIsTablet';
 import type { SheetControl } from '../../hooks/useSheet';
 import { useDeleteActions } from './actions/useDeleteActions';
 import { useBuilder, useBuilderState } from './BuilderContext';
+import { useImagePicker } from './inspector/image/useImagePicker';
 import { InspectorPane } from './inspector/InspectorPane';
 import type { InspectorProps } from './inspector/inspectorProps';
 import { InspectorSheet } from './inspector/InspectorSheet';
 import { useSelectedItem } from './useSelectedItem';
 
-/** The Inspector of the selected item: a sheet on a phone and a side pane on a tablet. */
+/**
+ * The Inspector of the selected item: a sheet on a phone and a side pane on a tablet. A rotation
+ * unmounts no sheet, because iOS cannot dismiss a modal that presents another.
+ */
 export function ItemInspector({ control }: { control: SheetControl }): ReactElement {
   const { t } = useTranslation();
   const isTablet = useIsTablet();
@@ -27,6 +31,7 @@ export function ItemInspector({ control }: { control: SheetControl }): ReactElem
   const { showSnackbar, showError } = useOverlays();
   const { selectItem, revealItem } = useBuilder();
   const { confirmDeletion, deleteWithUndo, mergeWithUndo } = useDeleteActions();
+  const { pickImage, cropSheet } = useImagePicker();
   const editForm = useEditForm();
   const item = useSelectedItem();
   const isItemMissing = item === undefined;
@@ -39,10 +44,10 @@ export function ItemInspector({ control }: { control: SheetControl }): ReactElem
 
   /** The sheet closes first, so that the action's result is visible in the list. */
   function runListAction(action: () => void): void {
-    if (isTablet) {
-      action();
-    } else {
+    if (control.isOpen) {
       control.close(action);
+    } else {
+      action();
     }
   }
 
@@ -62,32 +67,45 @@ export function ItemInspector({ control }: { control: SheetControl }): ReactElem
   const inspectorProps: InspectorProps = {
     itemId: useBuilderState((state) => state.selectedItemId),
     shouldFocusTitle: useBuilderState((state) => state.shouldFocusTitle),
+    pickImage,
     onDuplicate: (itemId) => runListAction(() => addCopy(itemId)),
     onDelete: () => requestDeletion().catch(showError),
     onMergeSection: (sectionId) => runListAction(() => mergeWithUndo(sectionId)),
     onItemIdChange: selectItem,
   };
 
-  if (!isTablet) {
-    return <InspectorSheet control={control} {...inspectorProps} />;
-  }
   return (
-    <View style={styles.pane}>
-      {/* A mounted Inspector defers refreshes, which the form's other tabs need. */}
-      {item && isFocused ? (
-        <InspectorPane onClose={() => selectItem(null)} {...inspectorProps} />
-      ) : (
-        <Card style={styles.emptyPane}>
-          <ScrollView contentContainerStyle={styles.emptyPaneContent}>
-            <EmptyState
-              icon="hand-left"
-              title={t('builder.noSelection.title')}
-              message={t('builder.noSelection.message')}
-            />
-          </ScrollView>
-        </Card>
+    <>
+      <InspectorSheet control={control} {...inspectorProps}>
+        {control.isOpen && cropSheet}
+      </InspectorSheet>
+      {!control.isOpen && cropSheet}
+      {isTablet && (
+        <View style={styles.pane}>
+          {/* A mounted Inspector defers refreshes, which the form's other tabs need. */}
+          {item && isFocused && !control.isOpen ? (
+            <InspectorPane onClose={() => selectItem(null)} {...inspectorProps} />
+          ) : (
+            <EmptyPane />
+          )}
+        </View>
       )}
-    </View>
+    </>
+  );
+}
+
+function EmptyPane(): ReactElement {
+  const { t } = useTranslation();
+  return (
+    <Card style={styles.emptyPane}>
+      <ScrollView contentContainerStyle={styles.emptyPaneContent}>
+        <EmptyState
+          icon="hand-left"
+          title={t('builder.noSelection.title')}
+          message={t('builder.noSelection.message')}
+        />
+      </ScrollView>
+    </Card>
   );
 }
 

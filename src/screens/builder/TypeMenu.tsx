@@ -9,14 +9,14 @@ import { Text } from '../../components/Text';
 import { Touchable } from '../../components/Touchable';
 import { SPACING } from '../../config/layout';
 import { useOverlays } from '../../context/OverlayContext';
-import { createImageItem } from '../../domain/forms/itemEdits/createItem';
+import { createImageItem, createItem } from '../../domain/forms/itemEdits/createItem';
 import type { Item } from '../../domain/forms/types';
 import { appendItems, insertItem } from '../../domain/ops/edits';
 import { useEditForm } from '../../hooks/forms/useEditForm';
 import type { SheetControl } from '../../hooks/useSheet';
 import { useBuilder, useBuilderState } from './BuilderContext';
 import { useImagePicker } from './inspector/image/useImagePicker';
-import { useItemFactory } from './inspector/useItemFactory';
+import { ITEM_DEFAULTS } from './inspector/itemDefaults';
 import { useMenuSubject } from './useSelectedItem';
 
 const MENU_TYPES = [
@@ -42,7 +42,6 @@ export function TypeMenu({ control }: { control: SheetControl }): ReactElement {
   const { showError } = useOverlays();
   const { store, revealItem, openInspector } = useBuilder();
   const { pickImage, cropSheet } = useImagePicker();
-  const createItem = useItemFactory();
   const editForm = useEditForm();
   const isOutlineShown = useBuilderState((state) => state.isOutlineShown);
   const selectedItem = useMenuSubject(control.isOpen);
@@ -54,7 +53,7 @@ export function TypeMenu({ control }: { control: SheetControl }): ReactElement {
 
   async function createMenuItem(type: MenuType): Promise<Item | null> {
     if (type !== 'image') {
-      return createItem(type);
+      return createItem(type, ITEM_DEFAULTS);
     }
     const sourceUri = await pickImage();
     return sourceUri === null ? null : createImageItem(sourceUri);

@@ -14,6 +14,7 @@ import { renderWithProviders } from '../../support/renderWithProviders';
 
 jest.mock('../../../src/components/ConnectionBanner', () => ({ ConnectionBanner: () => null }));
 jest.mock('../../../src/components/FormHeader', () => ({ FormHeader: () => null }));
+jest.mock('../../../src/components/syncSheets/SyncSheetsProvider');
 // Every render of a card calls this hook, so a spy on it records which cards rendered.
 jest.mock('../../../src/screens/builder/cards/useCardAccessibility', () => {
   const actual = jest.requireActual('../../../src/screens/builder/cards/useCardAccessibility');
@@ -52,6 +53,10 @@ function getCard(title: string) {
   return screen.getByRole('button', { name: new RegExp(`^${title}, `) });
 }
 
+function layOutRow(title: string) {
+  fireEvent(getCard(title), 'layout', { nativeEvent: { layout: { height: 120 } } });
+}
+
 function runCardAction(title: string, actionName: string) {
   return act(async () =>
     fireEvent(getCard(title), 'accessibilityAction', { nativeEvent: { actionName } }),
@@ -75,6 +80,18 @@ it('mounts only the first cards of a 300-item form', async () => {
   await renderBuilder(300);
 
   expect(screen.getAllByTestId('builder-card')).toHaveLength(5);
+});
+
+it('anchors the scroll position only while a skipped row is unmeasured', async () => {
+  await renderBuilder(3);
+  const getAnchor = () => screen.getByTestId('builder-list').props.maintainVisibleContentPosition;
+
+  layOutRow('Q1');
+  layOutRow('Q3');
+  expect(getAnchor()).toBeDefined();
+
+  layOutRow('Q2');
+  expect(getAnchor()).toBeUndefined();
 });
 
 it('moves a card with a screen reader action, and offers Undo', async () => {

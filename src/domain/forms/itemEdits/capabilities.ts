@@ -1,6 +1,7 @@
 import { uniq } from 'es-toolkit';
 
 import { hasGrading } from '../../ops/mapQuestions';
+import { getItemImage } from '../getItemImage';
 import { getItemType } from '../itemTypes';
 import { isQuestionItem } from '../questions';
 import type { Item } from '../types';
@@ -52,7 +53,7 @@ export function canHaveOtherOption(item: Item): boolean {
 
 /** Google cannot copy an image that it already holds, that is, one with no `sourceUri`. */
 export function canDuplicateItem(item: Item): boolean {
-  const image = (item.imageItem ?? item.questionItem ?? item.questionGroupItem)?.image;
+  const image = getItemImage(item);
   const hasHostedImage = image !== undefined && image.sourceUri === undefined;
   const isGradedGrid = item.questionGroupItem !== undefined && hasGrading(item);
   return getReadOnlyReason(item) === null && !hasHostedImage && !isGradedGrid;

@@ -41,7 +41,7 @@ export function setPoints(item: Item, pointValue: number): Item {
 }
 
 /** A question with no points gets `DEFAULT_POINTS` with its first key, so that the key counts. */
-export function setCorrectAnswers(item: Item, values: readonly string[]): Item {
+function setCorrectAnswers(item: Item, values: readonly string[]): Item {
   const answerKey = values.filter((value) => value.trim());
   const keyedItem = editGrading(item, (grading) => replaceAnswerKey(grading, answerKey));
   const isFirstKey =

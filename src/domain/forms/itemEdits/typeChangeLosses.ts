@@ -1,5 +1,6 @@
 import { difference } from 'es-toolkit';
 
+import { getItemImage } from '../getItemImage';
 import { getItemPoints, getQuestions } from '../questions';
 import type { Item } from '../types';
 import { hasCustomBranch } from './branchEdits';
@@ -49,7 +50,7 @@ function listContent(item: Item, defaultLabels: readonly string[]): ItemContent[
     ['answerKey', getQuestions(item).some(({ grading }) => getAnswerKey(grading).length > 0)],
     ['points', getItemPoints(item) > 0],
     ['feedback', hasFeedback(item)],
-    ['image', (item.questionItem ?? item.questionGroupItem)?.image !== undefined],
+    ['image', getItemImage(item) !== undefined],
   ];
   return checks.filter(([, isPresent]) => isPresent).map(([content]) => content);
 }

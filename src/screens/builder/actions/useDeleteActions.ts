@@ -1,6 +1,5 @@
 import { useTranslation } from 'react-i18next';
 
-import { getShortItemTitle } from '../../../components/formItems/getItemTitle';
 import { useFormLocalId } from '../../../context/FormContext';
 import { useOverlays } from '../../../context/OverlayContext';
 import { isQuestionItem } from '../../../domain/forms/questions';
@@ -40,11 +39,10 @@ export function useDeleteActions(): DeleteActions {
     if (questionCount === 0 || responseWarning === null) {
       return true;
     }
-    const loss = item.pageBreakItem
-      ? t('builder.deleteWarning.sectionLoss', { count: questionCount })
-      : t('builder.deleteWarning.questionLoss');
+    const kind = item.pageBreakItem ? 'section' : 'question';
+    const loss = t(`builder.deleteWarning.${kind}Loss`, { count: questionCount });
     return requestConfirmation({
-      title: t('builder.deleteWarning.title', { title: getShortItemTitle(item) }),
+      title: t(`builder.deleteWarning.${kind}Title`),
       message: `${responseWarning} ${loss}`,
       confirmLabel: t('builder.deleteWarning.confirm'),
       isDestructive: true,

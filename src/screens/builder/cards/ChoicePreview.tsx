@@ -43,11 +43,7 @@ export function ChoicePreview({ choices, answerKey }: ChoicePreviewProps): React
                 color={isCorrect ? 'success' : 'textSecondary'}
               />
             )}
-            {option.image && (
-              <View style={styles.thumbnail}>
-                <ItemImage image={option.image} maxHeight={THUMBNAIL_SIZE} />
-              </View>
-            )}
+            {option.image && <ItemImage image={option.image} thumbnailSize={THUMBNAIL_SIZE} />}
             <Text
               color={option.isOther ? 'textSecondary' : 'text'}
               numberOfLines={2}
@@ -72,7 +68,6 @@ const styles = StyleSheet.create({
   options: { gap: SPACING.xs },
   option: { flexDirection: 'row', alignItems: 'center', gap: 10, minHeight: 24 },
   number: { minWidth: MARKER_SIZE, textAlign: 'center' },
-  thumbnail: { width: THUMBNAIL_SIZE },
   label: { flex: 1, fontSize: 14 },
   hiddenCount: { marginLeft: MARKER_SIZE + 10 },
 });

@@ -8,16 +8,17 @@ import { useRefreshHold } from '../../../hooks/forms/useRefreshHold';
 import { DescriptionField, TitleField } from './fields/ItemTextFields';
 import { ReadOnlyNotice } from './fields/ReadOnlyNotice';
 import { ImageFields } from './image/ImageFields';
+import type { InspectorProps } from './inspectorProps';
 
-interface ContentItemFieldsProps {
+interface ContentItemFieldsProps extends Pick<InspectorProps, 'shouldFocusTitle' | 'pickImage'> {
   item: Item;
-  shouldFocusTitle: boolean;
 }
 
 /** The fields of a section, text, image or video, or the summary of an item that is read-only. */
 export function ContentItemFields({
   item,
   shouldFocusTitle,
+  pickImage,
 }: ContentItemFieldsProps): ReactElement {
   const readOnlyReason = getReadOnlyReason(item);
   useRefreshHold();
@@ -35,7 +36,7 @@ export function ContentItemFields({
     <>
       <TitleField item={item} autoFocus={shouldFocusTitle} />
       {item.imageItem ? (
-        <ImageFields item={item} image={item.imageItem.image} />
+        <ImageFields item={item} image={item.imageItem.image} pickImage={pickImage} />
       ) : (
         <DescriptionField item={item} />
       )}

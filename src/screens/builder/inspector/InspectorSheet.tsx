@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { BottomSheet } from '../../../components/BottomSheet';
@@ -16,9 +16,15 @@ const QUESTION_SHEET_HEIGHT = 710;
 
 interface InspectorSheetProps extends InspectorProps {
   control: SheetControl;
+  /** A sheet to present above this one. */
+  children: ReactNode;
 }
 
-export function InspectorSheet({ control, ...props }: InspectorSheetProps): ReactElement | null {
+export function InspectorSheet({
+  control,
+  children,
+  ...props
+}: InspectorSheetProps): ReactElement | null {
   const { t } = useTranslation();
   const item = useInspectedItem(props.itemId);
   if (!item) {
@@ -41,6 +47,7 @@ export function InspectorSheet({ control, ...props }: InspectorSheetProps): Reac
       ) : (
         <ContentItemFields key={item.itemId} item={item} {...props} />
       )}
+      {children}
     </BottomSheet>
   );
 }

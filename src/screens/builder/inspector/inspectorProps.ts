@@ -2,6 +2,7 @@
 export interface InspectorProps {
   itemId: string | null;
   shouldFocusTitle: boolean;
+  pickImage: () => Promise<string | null>;
   onDuplicate: (itemId: string) => void;
   onDelete: (itemId: string) => void;
   onMergeSection: (itemId: string) => void;

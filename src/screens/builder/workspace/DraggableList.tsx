@@ -1,4 +1,12 @@
-import { createContext, type ReactElement, type Ref, useCallback, useMemo } from 'react';
+import {
+  createContext,
+  type ReactElement,
+  type Ref,
+  useCallback,
+  useDeferredValue,
+  useMemo,
+  useState,
+} from 'react';
 import {
   type AnimatableNumericValue,
   type AnimatableStringValue,
@@ -36,11 +44,21 @@ export const ListPanContext = createContext<PanGesture | null>(null);
 interface DraggableListProps extends ReorderableListProps<string> {
   /** The pinch around the list. */
   pinchGesture: PinchGesture;
+  /** Keeps the visible rows still while rows above them change height. */
+  shouldAnchorScroll?: boolean;
   ref?: Ref<FlatList<string>>;
 }
 
 /** A virtualized list of item ids whose rows start a drag with `DragHandle`. */
-export function DraggableList({ pinchGesture, ...listProps }: DraggableListProps): ReactElement {
+export function DraggableList({
+  pinchGesture,
+  shouldAnchorScroll = false,
+  ...listProps
+}: DraggableListProps): ReactElement {
+  const [isDragging, setIsDragging] = useState(false);
+  const isOrderChanging = useDeferredValue(listProps.data) !== listProps.data;
+  // The list would otherwise follow its anchor row when that row moves or is removed.
+  const isScrollAnchored = shouldAnchorScroll && !isDragging && !isOrderChanging;
   const dragProgress = useSharedValue(0);
   const dragWindow = useDragWindow(dragProgress);
   const scale = useDerivedValue<AnimatableNumericValue>(
@@ -66,12 +84,13 @@ export function DraggableList({ pinchGesture, ...listProps }: DraggableListProps
   const handleDragStart = useCallback(() => {
     'worklet';
     dragProgress.set(withTiming(1, DRAG_TIMING));
+    scheduleOnRN(setIsDragging, true);
     scheduleOnRN(playHaptic, 'dragStart');
   }, [dragProgress]);
 
   const handleDragEnd = useCallback(() => {
     'worklet';
-    dragProgress.set(withTiming(0, DRAG_TIMING));
+    dragProgress.set(withTiming(0, DRAG_TIMING, () => scheduleOnRN(setIsDragging, false)));
     scheduleOnRN(playHaptic, 'drop');
   }, [dragProgress]);
 
@@ -83,6 +102,8 @@ export function DraggableList({ pinchGesture, ...listProps }: DraggableListProps
         cellAnimations={cellAnimations}
         onDragStart={handleDragStart}
         onDragEnd={handleDragEnd}
+        animationDuration={DRAG_TIMING.duration}
+        maintainVisibleContentPosition={isScrollAnchored ? { minIndexForVisible: 0 } : undefined}
         autoscrollThreshold={AUTOSCROLL_EDGE_FRACTION}
         shouldUpdateActiveItem
         keyboardShouldPersistTaps="handled"

@@ -1,5 +1,5 @@
 import { memo, type ReactElement, useRef } from 'react';
-import type { FlatList } from 'react-native';
+import { type FlatList, View } from 'react-native';
 import type { PinchGesture } from 'react-native-gesture-handler';
 import type { ReorderableListReorderEvent } from 'react-native-reorderable-list';
 import { useShallow } from 'zustand/shallow';
@@ -12,7 +12,9 @@ import { ItemCard } from '../cards/ItemCard';
 import { DraggableList } from './DraggableList';
 import { FormSummaryCard } from './FormSummaryCard';
 import { AppendButton, EmptyForm } from './ListEnd';
+import { RejectionNotice } from './RejectionNotice';
 import { SectionHeader } from './SectionHeader';
+import { useRowLayout } from './useRowLayout';
 import { useScrollTarget } from './useScrollTarget';
 
 const INITIAL_ROW_COUNT = 5;
@@ -21,8 +23,10 @@ const INITIAL_ROW_COUNT = 5;
 export function ItemList({ pinchGesture }: { pinchGesture: PinchGesture }): ReactElement {
   const itemIds = useFormState(useShallow((state) => state.form.items.map((item) => item.itemId)));
   const listRef = useRef<FlatList<string>>(null);
-  const scrollHandlers = useScrollTarget(listRef, itemIds);
+  const rowLayout = useRowLayout(itemIds);
+  const { hasSkippedRows, getItemLayout, setHeaderHeight, setRowHeight } = rowLayout;
   const { moveItemToIndex } = useMoveActions();
+  useScrollTarget(listRef, itemIds, rowLayout);
 
   function handleReorder({ from, to }: ReorderableListReorderEvent): void {
     const itemId = itemIds[from];
@@ -36,20 +40,25 @@ export function ItemList({ pinchGesture }: { pinchGesture: PinchGesture }): Reac
       ref={listRef}
       testID="builder-list"
       data={itemIds}
-      renderItem={renderRow}
+      renderItem={({ item: itemId }) => (
+        <View onLayout={({ nativeEvent }) => setRowHeight(itemId, nativeEvent.layout.height)}>
+          <ItemRow itemId={itemId} />
+        </View>
+      )}
+      getItemLayout={getItemLayout}
+      shouldAnchorScroll={hasSkippedRows}
       onReorder={handleReorder}
       pinchGesture={pinchGesture}
       initialNumToRender={INITIAL_ROW_COUNT}
-      ListHeaderComponent={ListHeader}
+      ListHeaderComponent={
+        <View onLayout={({ nativeEvent }) => setHeaderHeight(nativeEvent.layout.height)}>
+          <ListHeader />
+        </View>
+      }
       ListEmptyComponent={EmptyForm}
       ListFooterComponent={itemIds.length > 0 ? AppendButton : null}
-      {...scrollHandlers}
     />
   );
-}
-
-function renderRow({ item: itemId }: { item: string }): ReactElement {
-  return <ItemRow itemId={itemId} />;
 }
 
 const ItemRow = memo(function ItemRow({ itemId }: { itemId: string }): ReactElement | null {
@@ -57,7 +66,12 @@ const ItemRow = memo(function ItemRow({ itemId }: { itemId: string }): ReactElem
   if (!item) {
     return null;
   }
-  return item.pageBreakItem ? <SectionHeader pageBreak={item} /> : <ItemCard item={item} />;
+  return (
+    <>
+      {item.pageBreakItem ? <SectionHeader pageBreak={item} /> : <ItemCard item={item} />}
+      <RejectionNotice itemId={itemId} />
+    </>
+  );
 });
 
 const ListHeader = memo(function ListHeader(): ReactElement {

@@ -1,51 +1,42 @@
-import { type RefObject, useEffect, useRef } from 'react';
-import type { FlatList, FlatListProps } from 'react-native';
+import { type RefObject, useEffect, useEffectEvent } from 'react';
+import type { FlatList } from 'react-native';
 import { useReducedMotion } from 'react-native-reanimated';
 
 import { useBuilder, useBuilderState } from '../BuilderContext';
+import type { RowLayout } from './useRowLayout';
 
-const ATTEMPT_INTERVAL_MS = 80;
+const ATTEMPT_INTERVAL_MS = 32;
 
-type ScrollHandlers = Pick<FlatListProps<string>, 'onScrollToIndexFailed' | 'onTouchStart'>;
-
-/**
- * Scrolls the list to `scrollTargetId`. Rows differ in height, so the list knows an offset only
- * once it has laid that row out: each failed attempt advances to the last measured row.
- */
+/** Scrolls to `scrollTargetId`: first to its estimated offset, and once it is measured, exactly. */
 export function useScrollTarget(
   listRef: RefObject<FlatList<string> | null>,
   itemIds: readonly string[],
-): ScrollHandlers {
+  { isRowMeasured, hasSkippedRows }: RowLayout,
+): void {
   const { store } = useBuilder();
-  const scrollTargetId = useBuilderState((state) => state.scrollTargetId);
-  const index = scrollTargetId === null ? -1 : itemIds.indexOf(scrollTargetId);
-  // The selected row is centred between its neighbours. A section from the outline goes to the top.
-  const viewPosition = useBuilderState((state) =>
-    state.scrollTargetId !== null && state.selectedItemId === state.scrollTargetId ? 0.5 : 0,
-  );
-  const animated = !useReducedMotion();
-  const hasFailedRef = useRef(false);
+  const targetId = useBuilderState((state) => itemIds.find((id) => id === state.scrollTargetId));
+  const isMotionReduced = useReducedMotion();
+
+  const scrollToRow = useEffectEvent((itemId: string) => {
+    const index = itemIds.indexOf(itemId);
+    // A moved row has a height already, but its new neighbours may have none.
+    const isMeasured = [itemId, itemIds[index - 1] ?? itemId].every(isRowMeasured);
+    listRef.current?.scrollToIndex({
+      index,
+      animated: isMeasured && !hasSkippedRows && !isMotionReduced,
+      // The selected row is centred. A section from the outline goes to the top.
+      viewPosition: store.getState().selectedItemId === itemId ? 0.5 : 0,
+    });
+    if (isMeasured) {
+      store.setState({ scrollTargetId: null });
+    }
+  });
 
   useEffect(() => {
-    if (index === -1) {
+    if (targetId === undefined) {
       return undefined;
     }
-    const timer = setInterval(() => {
-      hasFailedRef.current = false;
-      listRef.current?.scrollToIndex({ index, animated, viewPosition });
-      if (!hasFailedRef.current) {
-        store.setState({ scrollTargetId: null });
-      }
-    }, ATTEMPT_INTERVAL_MS);
+    const timer = setInterval(() => scrollToRow(targetId), ATTEMPT_INTERVAL_MS);
     return () => clearInterval(timer);
-  }, [listRef, store, index, animated, viewPosition]);
-
-  return {
-    onScrollToIndexFailed: ({ averageItemLength, highestMeasuredFrameIndex }) => {
-      hasFailedRef.current = true;
-      const offset = averageItemLength * (highestMeasuredFrameIndex + 1);
-      listRef.current?.scrollToOffset({ offset, animated: false });
-    },
-    onTouchStart: () => store.setState({ scrollTargetId: null }),
-  };
+  }, [targetId]);
 }

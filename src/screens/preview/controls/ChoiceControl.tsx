@@ -50,11 +50,7 @@ export function ChoiceControl({
               isChecked={isChecked}
               onPress={() => setAnswer(toggleOption(answer, option, choices.type))}
             >
-              {option.image && (
-                <View style={styles.image}>
-                  <ItemImage image={option.image} maxHeight={IMAGE_SIZE} />
-                </View>
-              )}
+              {option.image && <ItemImage image={option.image} thumbnailSize={IMAGE_SIZE} />}
             </ChoiceButton>
           );
         })}
@@ -73,5 +69,4 @@ export function ChoiceControl({
 const styles = StyleSheet.create({
   options: { gap: SPACING.sm },
   compactOptions: { flexDirection: 'row', flexWrap: 'wrap' },
-  image: { width: IMAGE_SIZE },
 });

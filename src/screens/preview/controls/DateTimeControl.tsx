@@ -25,6 +25,7 @@ export function DateTimeControl({ question, label }: ControlProps): ReactElement
         <DateTimeAnswerField
           key={mode}
           mode={mode}
+          hasYear={question.dateQuestion?.includeYear}
           label={label}
           placeholder={t(`preview.${mode}.choose`)}
           clearLabel={t(`preview.${mode}.clear`)}

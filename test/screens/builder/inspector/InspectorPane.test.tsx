@@ -36,6 +36,7 @@ async function renderInspector(item: Item = buildChoiceItem({ options: ['A', 'B'
     <InspectorPane
       itemId={item.itemId}
       shouldFocusTitle={false}
+      pickImage={jest.fn()}
       onClose={jest.fn()}
       onDuplicate={jest.fn()}
       onDelete={jest.fn()}

@@ -8,18 +8,17 @@ import { updateImage } from '../../../../domain/forms/itemEdits/questionEdits';
 import type { FormImage, Item } from '../../../../domain/forms/types';
 import { useAsyncAction } from '../../../../hooks/useAsyncAction';
 import { FieldGroup } from '../fields/FieldGroup';
+import type { InspectorProps } from '../inspectorProps';
 import { useItemEditor } from '../useItemEditor';
-import { useImagePicker } from './useImagePicker';
 
-interface ImageFieldsProps {
+interface ImageFieldsProps extends Pick<InspectorProps, 'pickImage'> {
   item: Item;
   image: FormImage;
 }
 
-export function ImageFields({ item, image }: ImageFieldsProps): ReactElement {
+export function ImageFields({ item, image, pickImage }: ImageFieldsProps): ReactElement {
   const { t } = useTranslation();
   const editItem = useItemEditor(item);
-  const { pickImage, cropSheet } = useImagePicker();
   const [replaceImage, isReplacing] = useAsyncAction(async () => {
     const sourceUri = await pickImage();
     if (sourceUri !== null) {
@@ -46,7 +45,6 @@ export function ImageFields({ item, image }: ImageFieldsProps): ReactElement {
           onSave={(altText) => editItem(updateImage, { altText })}
         />
       </FieldGroup>
-      {cropSheet}
     </>
   );
 }

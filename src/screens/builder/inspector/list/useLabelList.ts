@@ -16,7 +16,7 @@ import { MAX_OPTION_COUNT } from '../../../../domain/forms/limits';
 import type { Item } from '../../../../domain/forms/types';
 import { formatDefaultLabel } from '../itemDefaults';
 import { useItemEditor } from '../useItemEditor';
-import { useStableCallback } from '../useStableCallback';
+import { useStableCallback } from '../../useStableCallback';
 import { useEntryRemoval } from './useEntryRemoval';
 
 /** Each function keeps its identity, so that typing in one row renders no other row. */

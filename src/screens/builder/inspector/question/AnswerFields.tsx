@@ -28,7 +28,7 @@ export function AnswerFields({ item, firstListRef }: AnswerFieldsProps): ReactEl
       {question.choiceQuestion && <LabelList ref={firstListRef} item={item} listName="options" />}
       {question.scaleQuestion && <ScaleFields item={item} scale={question.scaleQuestion} />}
       {question.ratingQuestion && <RatingFields item={item} rating={question.ratingQuestion} />}
-      {question.dateQuestion && <AnswerDefaultField questionId={question.questionId} mode="date" />}
+      {question.dateQuestion && <AnswerDefaultField question={question} />}
       {question.timeQuestion && <TimeFields item={item} question={question} />}
     </>
   );

@@ -5,6 +5,7 @@ import { Keyboard, StyleSheet, View } from 'react-native';
 import { Button } from '../../../../components/Button';
 import { ItemImage } from '../../../../components/formItems/ItemImage';
 import { SPACING } from '../../../../config/layout';
+import { getItemImage } from '../../../../domain/forms/getItemImage';
 import { getReadOnlyReason } from '../../../../domain/forms/itemEdits/capabilities';
 import { getChoiceLabels } from '../../../../domain/forms/itemEdits/labels';
 import type { Item } from '../../../../domain/forms/types';
@@ -32,7 +33,7 @@ export function QuestionTab({
   const [isSelectingType, setIsSelectingType] = useState(false);
   const readOnlyReason = getReadOnlyReason(item);
   const hasList = !readOnlyReason && getChoiceLabels(item).length > 0;
-  const image = (item.questionItem ?? item.questionGroupItem)?.image;
+  const image = getItemImage(item);
   const noticeReason = readOnlyReason ?? (image && 'questionImage');
 
   function toggleTypeSelector(): void {

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 
 import { ItemImage } from '../../../../components/formItems/ItemImage';
 import { Text } from '../../../../components/Text';
@@ -22,17 +22,9 @@ export function ReadOnlyOptions({ item }: { item: Item }): ReactElement {
           <Text color="textSecondary" style={fill}>
             {isOther ? t('common.other') : value}
           </Text>
-          {image && (
-            <View style={styles.thumbnail}>
-              <ItemImage image={image} maxHeight={THUMBNAIL_SIZE} />
-            </View>
-          )}
+          {image && <ItemImage image={image} thumbnailSize={THUMBNAIL_SIZE} />}
         </View>
       ))}
     </FieldGroup>
   );
 }
-
-const styles = StyleSheet.create({
-  thumbnail: { width: THUMBNAIL_SIZE },
-});

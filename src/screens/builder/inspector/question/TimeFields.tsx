@@ -30,7 +30,7 @@ export function TimeFields({ item, question }: TimeFieldsProps): ReactElement {
           onSelect={(kind) => editItem(updateTime, { duration: kind === 'duration' })}
         />
       </FieldGroup>
-      {!isDuration && <AnswerDefaultField questionId={question.questionId} mode="time" />}
+      {!isDuration && <AnswerDefaultField question={question} />}
     </>
   );
 }

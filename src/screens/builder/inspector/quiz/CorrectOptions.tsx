@@ -19,7 +19,7 @@ import { FieldGroup } from '../fields/FieldGroup';
 import { useBoxStyles } from '../fields/useBoxStyles';
 import { useDeferredRows } from '../useDeferredRows';
 import { useItemEditor } from '../useItemEditor';
-import { useStableCallback } from '../useStableCallback';
+import { useStableCallback } from '../../useStableCallback';
 
 /** The answer key of a choice question. */
 export function CorrectOptions({ item }: { item: Item }): ReactElement {
