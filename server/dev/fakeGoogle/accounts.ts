@@ -21,7 +21,7 @@ export interface Account extends AccountProfile {
   quotaUsage: { metric: QuotaMetric; timeMs: number }[];
 }
 
-/** A 20-digit id that stays the same across restarts. */
+/** A 20-digit id that depends only on `key`. */
 export function deriveNumericId(key: string): string {
   return [`high/${key}`, `low/${key}`]
     .map((part) => String(hashText(part)).padStart(10, '0'))
@@ -37,7 +37,8 @@ export function createAccount(
     throw new GoogleApiError(409, `An account with email ${email} already exists`);
   }
   const account: Account = {
-    sub: `1${deriveNumericId(`sub/${email}`)}`,
+    // Random, so that a device does not mix the forms of two runs under one account.
+    sub: `1${deriveNumericId(randomUUID())}`,
     email,
     displayName: profile.displayName ?? 'New User',
     grantedScopes: new Set(),

@@ -27,7 +27,7 @@ export function renderAccountChooser(state: GoogleState, unknownEmail?: string):
     'Choose an account',
     html`<section>
       <h1>Choose an account</h1>
-      <p>to sign in to Formfold</p>
+      <p>to sign in to Formfold. Accounts and forms are reset each time the dev server starts.</p>
       <form method="post">
         ${demoButtons}
         <button class="account" name="action" value="createAccount" aria-label="New empty account">
