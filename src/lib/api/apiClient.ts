@@ -5,12 +5,16 @@ import { ApiError } from './ApiError';
 
 export type ApiClient = Client<paths>;
 
-export interface ApiClientOptions {
-  baseUrl: string;
-  /** Called for each request; omit it for public routes. */
-  getToken?: () => string;
+export interface TokenSource {
+  /** Called for each request. */
+  getToken: () => string;
   /** Receives the token that the server refused. */
-  onUnauthorized?: (token: string) => void;
+  onUnauthorized: (token: string) => void;
+}
+
+/** A client for public routes has no `TokenSource`. */
+interface ApiClientOptions extends Partial<TokenSource> {
+  baseUrl: string;
 }
 
 interface ApiResult<Data> {

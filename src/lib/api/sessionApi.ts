@@ -1,6 +1,6 @@
 import type { components } from '../../generated/api';
 import type { AccessRequest, AuthorizationCode } from '../device/authBrowser';
-import { createApiClient, getReplyBody, requireSuccess } from './apiClient';
+import { createApiClient, getReplyBody, requireSuccess, type TokenSource } from './apiClient';
 
 export type Account = components['schemas']['Account'];
 
@@ -11,7 +11,7 @@ export interface Credentials {
 
 export interface SessionApi {
   createSession(authorization: AuthorizationCode): Promise<Credentials>;
-  addGrant(token: string, grant: AuthorizationCode & AccessRequest): Promise<Account>;
+  addGrant(tokenSource: TokenSource, grant: AuthorizationCode & AccessRequest): Promise<Account>;
   deleteSession(token: string): Promise<void>;
 }
 
@@ -20,8 +20,8 @@ export function createSessionApi(baseUrl: string): SessionApi {
     createSession(authorization) {
       return getReplyBody(createApiClient({ baseUrl }).POST('/session', { body: authorization }));
     },
-    async addGrant(token, grant) {
-      const client = createApiClient({ baseUrl, getToken: () => token });
+    async addGrant(tokenSource, grant) {
+      const client = createApiClient({ baseUrl, ...tokenSource });
       const { account } = await getReplyBody(client.POST('/session/grants', { body: grant }));
       return account;
     },

@@ -1,15 +1,13 @@
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
-import type { ApiClientOptions } from '../../lib/api/apiClient';
-import { ApiError } from '../../lib/api/ApiError';
+import type { TokenSource } from '../../lib/api/apiClient';
 import type { Account, Credentials, SessionApi } from '../../lib/api/sessionApi';
 import type { AccessRequest, AuthBrowser } from '../../lib/device/authBrowser';
 import type { ConnectionStore } from '../connectionStore';
 import type { DiagnosticsService } from '../diagnostics/diagnosticsService';
+import { createTokenSource } from './createTokenSource';
 import { endSignedOutSessions } from './endSignedOutSessions';
 import type { SessionStorage } from './sessionStorage';
-
-export type TokenSource = Required<Pick<ApiClientOptions, 'getToken' | 'onUnauthorized'>>;
 
 interface ClosableServices {
   close(): Promise<void>;
@@ -49,50 +47,58 @@ export async function createSessionService<Services extends ClosableServices>({
 }: SessionDependencies<Services>): Promise<SessionService<Services>> {
   const store: SessionService<Services>['store'] = createStore(() => ({ activeSession: null }));
 
-  function getToken(accountSub: string | undefined): string {
-    const { credentials } = storage.getSession();
-    // A request that outlives its account must not go out with the next account's token.
-    if (!credentials || credentials.account.sub !== accountSub) {
-      throw new ApiError('unauthorized', `account ${accountSub} is signed out`);
-    }
-    return credentials.token;
+  function getAccountSub(): string | undefined {
+    return storage.getSession().credentials?.account.sub;
   }
 
-  function handleUnauthorized(token: string): void {
-    if (token === storage.getSession().credentials?.token) {
-      connectionStore.setState({ isSessionExpired: true });
-    }
+  function openServices(accountSub: string): Promise<Services> {
+    return startServices(accountSub, createTokenSource(storage, connectionStore, accountSub));
   }
 
-  async function activateAccount(account: Account | null): Promise<void> {
+  async function closeServices(services: Services): Promise<void> {
+    await services.close();
+    await storage.updateSession((session) => ({ ...session, unclosedAccountSub: undefined }));
+  }
+
+  function reportFailure(error: unknown): void {
+    diagnostics.reportFailure('sync', error);
+  }
+
+  /** Makes `store` and the running services agree with the stored credentials. */
+  async function activateStoredAccount(): Promise<void> {
+    const account = storage.getSession().credentials?.account;
     const { activeSession } = store.getState();
     if (account && activeSession?.account.sub === account.sub) {
       store.setState({ activeSession: { ...activeSession, account } });
       return;
     }
-    store.setState({ activeSession: null });
-    await activeSession?.services.close();
+    if (activeSession) {
+      store.setState({ activeSession: null });
+      await closeServices(activeSession.services).catch(reportFailure);
+    }
     if (account) {
-      const services = await startServices(account.sub, {
-        getToken: () => getToken(account.sub),
-        onUnauthorized: handleUnauthorized,
-      });
-      store.setState({ activeSession: { account, services } });
+      store.setState({ activeSession: { account, services: await openServices(account.sub) } });
     }
   }
 
   async function replaceCredentials(credentials: Credentials | null): Promise<void> {
-    await storage.updateSession((session) => ({
-      credentials,
-      signedOutTokens: session.signedOutTokens.concat(session.credentials?.token ?? []),
-    }));
+    await storage.updateSession((session) => {
+      const previousSub = session.credentials?.account.sub ?? session.unclosedAccountSub;
+      return {
+        credentials,
+        signedOutTokens: session.signedOutTokens.concat(session.credentials?.token ?? []),
+        unclosedAccountSub: previousSub === credentials?.account.sub ? undefined : previousSub,
+      };
+    });
     connectionStore.setState({ isSessionExpired: false });
-    await activateAccount(credentials?.account ?? null);
+    await activateStoredAccount();
   }
 
   async function signIn(): Promise<boolean> {
-    const accountSub = storage.getSession().credentials?.account.sub;
-    const authorization = await authBrowser.requestAuthorization({ access: 'signIn' }, accountSub);
+    const authorization = await authBrowser.requestAuthorization(
+      { access: 'signIn' },
+      getAccountSub(),
+    );
     if (authorization) {
       await replaceCredentials(await sessionApi.createSession(authorization));
     }
@@ -100,29 +106,36 @@ export async function createSessionService<Services extends ClosableServices>({
   }
 
   async function requestAccess(request: AccessRequest): Promise<boolean> {
-    const accountSub = storage.getSession().credentials?.account.sub;
-    const authorization = await authBrowser.requestAuthorization(request, accountSub);
+    const tokenSource = createTokenSource(storage, connectionStore, getAccountSub());
+    const authorization = await authBrowser.requestAuthorization(request, getAccountSub());
     if (authorization) {
-      const token = getToken(accountSub);
-      const account = await sessionApi.addGrant(token, { ...authorization, ...request });
-      await storage.updateSession((session) => ({ ...session, credentials: { token, account } }));
-      await activateAccount(account);
+      const account = await sessionApi.addGrant(tokenSource, { ...authorization, ...request });
+      // `getToken` throws after a sign-out, which a late reply must not undo.
+      await storage.updateSession((session) => ({
+        ...session,
+        credentials: { token: tokenSource.getToken(), account },
+      }));
+      await activateStoredAccount();
     }
     return authorization !== null;
   }
 
   function endServerSessions(): void {
     if (connectionStore.getState().isOnline) {
-      endSignedOutSessions(storage, sessionApi).catch((error: unknown) =>
-        diagnostics.reportFailure('sync', error),
-      );
+      endSignedOutSessions(storage, sessionApi).catch(reportFailure);
     }
   }
 
   // The store also notifies when `replaceCredentials` resets `isSessionExpired`.
   connectionStore.subscribe(endServerSessions);
   endServerSessions();
-  await activateAccount(storage.getSession().credentials?.account ?? null);
+
+  // Finishes a sign-out that failed, or during which the process was killed.
+  const { unclosedAccountSub } = storage.getSession();
+  if (unclosedAccountSub !== undefined) {
+    await openServices(unclosedAccountSub).then(closeServices).catch(reportFailure);
+  }
+  await activateStoredAccount();
 
   return { store, signIn, requestAccess, signOut: () => replaceCredentials(null) };
 }

@@ -9,6 +9,8 @@ export interface StoredSession {
   credentials: Credentials | null;
   /** Tokens of signed-out sessions that the server has not ended yet. */
   signedOutTokens: string[];
+  /** A signed-out account whose services have not finished clearing its data from the device. */
+  unclosedAccountSub?: string;
 }
 
 export interface SessionStorage {
@@ -16,7 +18,7 @@ export interface SessionStorage {
   updateSession(update: (session: StoredSession) => StoredSession): Promise<void>;
 }
 
-/** Both fields share one secure-store entry, so that signing out is one atomic write. */
+/** The fields share one secure-store entry, so that signing out is one atomic write. */
 export async function openSessionStorage(secureStore: SecureStore): Promise<SessionStorage> {
   const storedJson = await secureStore.getItem(SESSION_STORAGE_KEY);
   let session: StoredSession = storedJson

@@ -1,6 +1,7 @@
 import { setImmediate as flushPromises } from 'node:timers/promises';
 
 import { ApiError } from '../../../src/lib/api/ApiError';
+import { createSessionApi } from '../../../src/lib/api/sessionApi';
 import { createConnectionStore } from '../../../src/services/connectionStore';
 import { createSessionService } from '../../../src/services/session/sessionService';
 import { openSessionStorage } from '../../../src/services/session/sessionStorage';
@@ -25,7 +26,10 @@ async function launchSession({ secureItems = new Map(), isOnline = true } = {}) 
     },
     connectionStore: createConnectionStore({ isOnline }),
     diagnostics: { reportFailure: jest.fn() },
-    startServices: async (_accountSub, tokenSource) => ({ ...tokenSource, close: jest.fn() }),
+    startServices: jest.fn(async (_accountSub, tokenSource) => ({
+      ...tokenSource,
+      close: jest.fn(),
+    })),
   };
   const session = await createSessionService(dependencies);
   const getActiveSession = () => session.store.getState().activeSession;
@@ -113,6 +117,30 @@ describe('requesting more access', () => {
 
     expect(getActiveSession().account).toEqual(TEACHER_CREDENTIALS.account);
   });
+
+  it('flags the session as expired when the server refuses its token', async () => {
+    const { session, sessionApi, connectionStore } = await launchSignedIn();
+    sessionApi.addGrant.mockImplementation(createSessionApi('http://localhost').addGrant);
+    jest
+      .spyOn(globalThis, 'fetch')
+      .mockResolvedValueOnce(Response.json({ code: 'unauthorized' }, { status: 401 }));
+
+    await expect(session.requestAccess({ access: 'browse' })).rejects.toThrow(ApiError);
+
+    expect(connectionStore.getState().isSessionExpired).toBe(true);
+  });
+
+  it('stays signed out when the grant arrives after a sign-out', async () => {
+    const { session, sessionApi, storage } = await launchSignedIn();
+    sessionApi.addGrant.mockImplementation(async () => {
+      await session.signOut();
+      return TEACHER_CREDENTIALS.account;
+    });
+
+    await expect(session.requestAccess({ access: 'browse' })).rejects.toThrow('is signed out');
+
+    expect(storage.getSession().credentials).toBeNull();
+  });
 });
 
 describe('signing out', () => {
@@ -122,6 +150,29 @@ describe('signing out', () => {
     await session.signOut();
 
     expect(services.close).toHaveBeenCalledTimes(1);
+  });
+
+  it('closes the services at the next launch if the process was killed first', async () => {
+    const { session, services, secureItems } = await launchSignedIn();
+    services.close.mockReturnValue(new Promise(() => undefined));
+    void session.signOut();
+    await flushPromises();
+
+    const { startServices } = await launchSession({ secureItems });
+
+    expect(startServices).toHaveBeenCalledWith('teacher', expect.anything());
+    expect((await startServices.mock.results[0].value).close).toHaveBeenCalledTimes(1);
+  });
+
+  it('does not repeat a failed close once the account has signed in again', async () => {
+    const { session, services, secureItems } = await launchSignedIn();
+    services.close.mockRejectedValue(new Error('SQLITE_FULL'));
+    await session.signOut();
+    await session.signIn();
+
+    const { startServices } = await launchSession({ secureItems });
+
+    expect(startServices).toHaveBeenCalledTimes(1);
   });
 
   it('ends the server session', async () => {
