@@ -1,10 +1,11 @@
 import { getButton } from '../support/app';
 import { expect, test } from '../support/fixtures';
 import { openConsentPage } from '../support/session';
-import { getDriveRows, openHomeTab, signInWithBrowseAccess } from '../support/share';
+import { addForm, getDriveRows, openHomeTab, signInWithBrowseAccess } from '../support/share';
 import { captureScreen } from './captureScreen';
 
-test('access prompt', async ({ page, context, email: _email }) => {
+test('access prompt', async ({ page, context, google, email }) => {
+  await addForm(google, email);
   await openHomeTab(page, 'Browse Drive');
   await captureScreen(page, 'drive-intro');
 
@@ -12,6 +13,10 @@ test('access prompt', async ({ page, context, email: _email }) => {
   await getButton(consentPage, 'Cancel').click();
   await expect(getButton(page, 'Try again')).toBeEnabled();
   await captureScreen(page, 'drive-declined');
+
+  await getButton(page, 'Show only forms made in Formfold').tap();
+  await expect(getDriveRows(page)).toBeVisible();
+  await captureScreen(page, 'drive-app-files');
 
   await context.setOffline(true);
   await expect(getButton(page, 'Go to my forms')).toBeVisible();

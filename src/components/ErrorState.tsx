@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import type { AppErrorCode } from '../lib/getErrorCode';
@@ -11,6 +11,8 @@ interface ErrorStateProps {
   errorCode: AppErrorCode;
   onRetry: () => void;
   isRetrying?: boolean;
+  /** Further actions, as `Button`s. */
+  children?: ReactNode;
 }
 
 export function ErrorState({
@@ -18,11 +20,13 @@ export function ErrorState({
   errorCode,
   onRetry,
   isRetrying,
+  children,
 }: ErrorStateProps): ReactElement {
   const { t } = useTranslation();
   return (
     <EmptyState icon="alert" title={title} message={t(`errors.${errorCode}`)}>
       <Button icon="refresh" label={t('common.tryAgain')} isBusy={isRetrying} onPress={onRetry} />
+      {children}
     </EmptyState>
   );
 }

@@ -8,44 +8,34 @@ import { EmptyState } from '../../components/EmptyState';
 import { Screen } from '../../components/Screen';
 import { ScreenTitle } from '../../components/ScreenTitle';
 import { ScrollContent } from '../../components/ScrollContent';
-import { useAccount } from '../../context/AccountContext';
 import { useCanReachServer } from '../../hooks/useConnection';
-import { DriveAccessPrompt } from './DriveAccessPrompt';
 import { DriveBrowser } from './DriveBrowser';
 
 export function BrowseDriveScreen(): ReactElement {
   const { t } = useTranslation();
+  const navigation = useNavigation();
+  const canReachServer = useCanReachServer();
   return (
     <Screen>
       <ScreenTitle title={t('common.tabs.BrowseDrive')} />
       <ConnectionBanner offlineMessage={t('drive.offline')} />
-      <BrowseDriveBody />
+      {canReachServer ? (
+        <DriveBrowser />
+      ) : (
+        <ScrollContent>
+          <EmptyState
+            icon="cloud-offline"
+            title={t('common.needsConnection')}
+            message={t('drive.offlineMessage')}
+          >
+            <Button
+              variant="secondary"
+              label={t('drive.goToForms')}
+              onPress={() => navigation.navigate('Home', { screen: 'FormList' })}
+            />
+          </EmptyState>
+        </ScrollContent>
+      )}
     </Screen>
   );
-}
-
-function BrowseDriveBody(): ReactElement {
-  const { t } = useTranslation();
-  const navigation = useNavigation();
-  const canReachServer = useCanReachServer();
-  const { broadDriveGranted } = useAccount();
-
-  if (!canReachServer) {
-    return (
-      <ScrollContent>
-        <EmptyState
-          icon="cloud-offline"
-          title={t('common.needsConnection')}
-          message={t('drive.offlineMessage')}
-        >
-          <Button
-            variant="secondary"
-            label={t('drive.goToForms')}
-            onPress={() => navigation.navigate('Home', { screen: 'FormList' })}
-          />
-        </EmptyState>
-      </ScrollContent>
-    );
-  }
-  return broadDriveGranted ? <DriveBrowser /> : <DriveAccessPrompt />;
 }

@@ -9,8 +9,14 @@ import { useServices } from '../../context/ServicesContext';
 import { useAsyncAction } from '../../hooks/useAsyncAction';
 import { getErrorMessage } from '../../i18n/getErrorMessage';
 
+interface DriveAccessPromptProps {
+  onGranted: () => void;
+  /** The user chose to list only the forms that need no more access. */
+  onSkip: () => void;
+}
+
 /** Explains the broader access, then asks for it. */
-export function DriveAccessPrompt({ onGranted }: { onGranted?: () => void }): ReactElement {
+export function DriveAccessPrompt({ onGranted, onSkip }: DriveAccessPromptProps): ReactElement {
   const { t } = useTranslation();
   const { session } = useServices();
   const [step, setStep] = useState<'intro' | 'declined'>('intro');
@@ -20,7 +26,7 @@ export function DriveAccessPrompt({ onGranted }: { onGranted?: () => void }): Re
     async () => {
       setErrorMessage(undefined);
       if (await session.requestAccess({ access: 'browse' })) {
-        onGranted?.();
+        onGranted();
       } else {
         setStep('declined');
       }
@@ -45,6 +51,7 @@ export function DriveAccessPrompt({ onGranted }: { onGranted?: () => void }): Re
           isBusy={isRequesting}
           onPress={requestAccess}
         />
+        <Button variant="text" size="medium" label={t('drive.appFiles.action')} onPress={onSkip} />
       </EmptyState>
     </ScrollContent>
   );

@@ -2,8 +2,11 @@ import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
+import { Banner } from '../../components/Banner';
+import { Button } from '../../components/Button';
 import { SearchField } from '../../components/SearchField';
 import { SPACING } from '../../config/layout';
+import { useAccount } from '../../context/AccountContext';
 import { hasErrorCode } from '../../lib/api/ApiError';
 import { DriveAccessPrompt } from './DriveAccessPrompt';
 import { DriveEmptyState } from './DriveEmptyState';
@@ -13,18 +16,41 @@ import { useDriveFiles } from './useDriveFiles';
 
 export function DriveBrowser(): ReactElement {
   const { t } = useTranslation();
+  const { broadDriveGranted } = useAccount();
+  const [isLimitedToAppFiles, setIsLimitedToAppFiles] = useState(false);
   const [searchText, setSearchText] = useState('');
   const search = useDebouncedSearch(searchText);
-  const query = useDriveFiles(search);
+  const canList = broadDriveGranted || isLimitedToAppFiles;
+  const query = useDriveFiles({ source: isLimitedToAppFiles ? 'app' : 'all', search }, canList);
 
   // The stored account can still list scopes that the user has since withdrawn at Google.
-  if (hasErrorCode(query.error, 'missing_scope')) {
-    return <DriveAccessPrompt onGranted={() => void query.refetch()} />;
+  if (!canList || hasErrorCode(query.error, 'missing_scope')) {
+    return (
+      <DriveAccessPrompt
+        onGranted={() => void query.refetch({ cancelRefetch: false })}
+        onSkip={() => setIsLimitedToAppFiles(true)}
+      />
+    );
   }
   return (
     <>
-      <View style={styles.search}>
+      <View style={styles.header}>
         <SearchField label={t('drive.search')} value={searchText} onChangeText={setSearchText} />
+        {isLimitedToAppFiles && (
+          <Banner
+            icon="funnel-outline"
+            tone="primary"
+            message={t('drive.appFiles.notice')}
+            action={
+              <Button
+                variant="text"
+                size="medium"
+                label={t('drive.appFiles.showAll')}
+                onPress={() => setIsLimitedToAppFiles(false)}
+              />
+            }
+          />
+        )}
       </View>
       <DriveFileList
         // A new search starts at the top of its results.
@@ -39,5 +65,5 @@ export function DriveBrowser(): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  search: { paddingHorizontal: SPACING.lg, paddingBottom: SPACING.md },
+  header: { gap: SPACING.md, paddingHorizontal: SPACING.lg, paddingBottom: SPACING.md },
 });

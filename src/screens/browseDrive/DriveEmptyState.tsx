@@ -56,7 +56,7 @@ export function DriveEmptyState({
     >
       <Button
         icon="add"
-        label={t('drive.empty.action')}
+        label={t('formList.newForm')}
         onPress={() => navigation.navigate('TemplatePicker')}
       />
     </EmptyState>

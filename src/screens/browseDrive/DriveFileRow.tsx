@@ -38,14 +38,14 @@ export function DriveFileRow({ file, onPress }: DriveFileRowProps): ReactElement
             {name || t('common.untitledForm')}
           </Text>
           <Text variant="caption" color="textSecondary">
-            {t('drive.edited', { time: formatRelativeTime(Date.parse(modifiedTime), now) })}
+            {t('formList.edited', { time: formatRelativeTime(Date.parse(modifiedTime), now) })}
           </Text>
           <View style={styles.chips}>
             {summary && (
               <Chip icon="checkmark" tone="success" label={t('drive.inList')} style={styles.chip} />
             )}
             {!canEdit && (
-              <Chip icon="eye-outline" label={t('drive.viewOnly')} style={styles.chip} />
+              <Chip icon="eye-outline" label={t('formList.viewOnly')} style={styles.chip} />
             )}
             {!isOwnedByUser && (
               <Chip icon="people-outline" tone="teal" label={origin} style={styles.chip} />

@@ -8,22 +8,21 @@ import { uniqBy } from 'es-toolkit';
 
 import { useAccountServices } from '../../context/AccountContext';
 import type { DriveFile } from '../../domain/forms/types';
-import { createDriveApi, type DriveFilePage } from '../../lib/api/driveApi';
+import { createDriveApi, type DriveFileFilter, type DriveFilePage } from '../../lib/api/driveApi';
 
 export type DriveFilesQuery = UseInfiniteQueryResult<DriveFile[]>;
 
-/** The forms in Drive whose name matches `search`, most recently changed first. */
-export function useDriveFiles(search: string): DriveFilesQuery {
+/** The forms in Drive that match `filter`, most recently changed first. */
+export function useDriveFiles(filter: DriveFileFilter, isEnabled: boolean): DriveFilesQuery {
   const { apiClient } = useAccountServices();
   return useInfiniteQuery({
-    queryKey: ['driveFiles', search],
-    queryFn: ({ pageParam }) =>
-      createDriveApi(apiClient).listAllFiles(search, pageParam || undefined),
+    queryKey: ['driveFiles', filter],
+    queryFn: ({ pageParam }) => createDriveApi(apiClient).listFiles(filter, pageParam || undefined),
     initialPageParam: '',
     getNextPageParam: (page) => page.nextPageToken,
     select: selectFiles,
     // Refetches when the tab regains focus, and not while it is hidden.
-    enabled: useIsFocused(),
+    enabled: useIsFocused() && isEnabled,
   });
 }
 

@@ -62,7 +62,13 @@ export function FormRow({ summary, now, onShowActions }: FormRowProps): ReactEle
 }
 
 const styles = StyleSheet.create({
-  card: { flexDirection: 'row', alignItems: 'center', paddingHorizontal: 0, paddingVertical: 0 },
+  card: {
+    flexGrow: 1,
+    flexDirection: 'row',
+    alignItems: 'center',
+    paddingHorizontal: 0,
+    paddingVertical: 0,
+  },
   row: {
     flex: 1,
     flexDirection: 'row',

@@ -1,15 +1,12 @@
-import { FlashList, type ViewToken } from '@shopify/flash-list';
+import type { ViewToken } from '@shopify/flash-list';
 import { type ReactElement, useCallback, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
 
+import { CardList } from '../../components/CardList';
 import { EmptyState } from '../../components/EmptyState';
 import { LiveCards } from '../../components/liveCount/LiveCards';
-import { FLOATING_BUTTON_CLEARANCE, SPACING } from '../../config/layout';
 import { useCountRefresh } from '../../hooks/alerts/useCountRefresh';
-import { useIsTablet } from '../../hooks/useIsTablet';
 import { useNow } from '../../hooks/useNow';
-import { useRefreshControl } from '../../hooks/useRefreshControl';
 import { useSheet } from '../../hooks/useSheet';
 import type { FormSummary } from '../../services/forms/types';
 import { BrowseDriveButton } from './BrowseDriveButton';
@@ -28,14 +25,12 @@ interface FormRowsProps {
 
 export function FormRows({ summaries, isSearching, onRefresh }: FormRowsProps): ReactElement {
   const { t } = useTranslation();
-  const columnCount = useIsTablet() ? 2 : 1;
   const now = useNow(CLOCK_INTERVAL_MS);
   const removeForm = useRemoveForm();
   const actionsSheet = useSheet();
   const [selectedSummary, setSelectedSummary] = useState<FormSummary | null>(null);
   const [visibleLocalIds, setVisibleLocalIds] = useState<string[]>([]);
   const refreshCounts = useCountRefresh(visibleLocalIds);
-  const refreshControl = useRefreshControl(() => Promise.all([onRefresh(), refreshCounts()]));
 
   const handleViewableItemsChanged = useCallback(
     ({ viewableItems }: { viewableItems: ViewToken<FormSummary>[] }) =>
@@ -50,20 +45,13 @@ export function FormRows({ summaries, isSearching, onRefresh }: FormRowsProps): 
 
   return (
     <>
-      <FlashList
+      <CardList
         data={summaries}
         keyExtractor={(summary) => summary.localId}
-        numColumns={columnCount}
-        // A new or edited form moves to the top, where it must come into view.
-        maintainVisibleContentPosition={{ disabled: true }}
         onViewableItemsChanged={handleViewableItemsChanged}
-        refreshControl={refreshControl}
-        keyboardDismissMode="on-drag"
-        keyboardShouldPersistTaps="handled"
-        contentContainerStyle={styles.content}
+        onRefresh={() => Promise.all([onRefresh(), refreshCounts()])}
         ListHeaderComponent={isSearching ? null : LiveCards}
-        ListHeaderComponentStyle={styles.header}
-        ListEmptyComponent={
+        emptyState={
           <EmptyState
             icon="search"
             title={t('formList.noResults.title')}
@@ -72,12 +60,10 @@ export function FormRows({ summaries, isSearching, onRefresh }: FormRowsProps): 
             <BrowseDriveButton />
           </EmptyState>
         }
-        renderItem={({ item }) => (
-          <View style={styles.cell}>
-            <SwipeToRemove onRemove={() => removeForm(item.localId)}>
-              <FormRow summary={item} now={now} onShowActions={() => showActions(item)} />
-            </SwipeToRemove>
-          </View>
+        renderCard={(summary) => (
+          <SwipeToRemove onRemove={() => removeForm(summary.localId)}>
+            <FormRow summary={summary} now={now} onShowActions={() => showActions(summary)} />
+          </SwipeToRemove>
         )}
       />
       {selectedSummary && (
@@ -86,14 +72,3 @@ export function FormRows({ summaries, isSearching, onRefresh }: FormRowsProps): 
     </>
   );
 }
-
-const CELL_PADDING = SPACING.md / 2;
-
-const styles = StyleSheet.create({
-  content: {
-    paddingHorizontal: SPACING.lg - CELL_PADDING,
-    paddingBottom: FLOATING_BUTTON_CLEARANCE,
-  },
-  header: { paddingHorizontal: CELL_PADDING },
-  cell: { paddingHorizontal: CELL_PADDING, paddingBottom: SPACING.md },
-});

@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 
 import { Button } from '../../components/Button';
 import { EmptyState } from '../../components/EmptyState';
+import { ErrorState } from '../../components/ErrorState';
 import { ScrollContent } from '../../components/ScrollContent';
 import { SkeletonList } from '../../components/Skeleton';
 import { useAsyncAction } from '../../hooks/useAsyncAction';
@@ -40,19 +41,14 @@ export function NoForms({ listRefresh }: { listRefresh: ListRefresh }): ReactEle
   return (
     <ScrollContent refreshControl={refreshControl}>
       {errorCode ? (
-        <EmptyState
-          icon="alert"
+        <ErrorState
           title={t('formList.loadFailed')}
-          message={t(`errors.${errorCode}`)}
+          errorCode={errorCode}
+          onRetry={retryRefresh}
+          isRetrying={isRetrying}
         >
-          <Button
-            icon="refresh"
-            label={t('common.tryAgain')}
-            isBusy={isRetrying}
-            onPress={retryRefresh}
-          />
           {newFormButton}
-        </EmptyState>
+        </ErrorState>
       ) : (
         <EmptyState
           icon="add"

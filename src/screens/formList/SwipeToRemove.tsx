@@ -31,6 +31,7 @@ export function SwipeToRemove({ onRemove, children }: SwipeToRemoveProps): React
       overshootRight={false}
       onSwipeableWillOpen={handleSwipe}
       containerStyle={styles.container}
+      childrenContainerStyle={styles.content}
       renderRightActions={() => (
         <View aria-hidden style={styles.action}>
           <View style={styles.actionBackground} />
@@ -47,7 +48,8 @@ export function SwipeToRemove({ onRemove, children }: SwipeToRemoveProps): React
 }
 
 const useStyles = createStylesHook((colors) => ({
-  container: { borderRadius: RADIUS.card, boxShadow: SHADOW.card },
+  container: { flexGrow: 1, borderRadius: RADIUS.card, boxShadow: SHADOW.card },
+  content: { flexGrow: 1 },
   action: { width: 104, alignItems: 'center', justifyContent: 'center', gap: SPACING.xs },
   // It extends under the card's rounded corners.
   actionBackground: {
