@@ -20,6 +20,7 @@ import type { RootScreenProps } from '../../navigation/routes';
 import { TemplateCard } from './TemplateCard';
 import { TemplateContents } from './TemplateContents';
 import { createTemplateEdit, TEMPLATE_IDS, type TemplateId } from './templates';
+import { useDiscardConfirmation } from './useDiscardConfirmation';
 
 export function TemplatePickerScreen({
   navigation,
@@ -35,6 +36,7 @@ export function TemplatePickerScreen({
   const titleError = validateFormTitle(title);
   const isErrorVisible = titleError === 'tooLong' || (titleError === 'empty' && hasSubmitted);
   const lengthValues = { characterCount: countCharacters(title), maxLength: MAX_FORM_TITLE_LENGTH };
+  useDiscardConfirmation(title !== '');
 
   const [createForm, isCreating] = useAsyncAction(async () => {
     const localId = await forms.createForm({ title, edit: createTemplateEdit(templateId) });
