@@ -31,6 +31,8 @@ export function createPreviewServices(): DeviceServices {
     photoLibrary: previewPhotoLibrary,
     alerts: createPreviewAlertDevice(),
     DateTimeField: PreviewDateTimeField,
+    // A page cannot detect a screen reader.
+    getActionTimeoutMs: async (timeoutMs) => timeoutMs,
     openSqlConnection: openDatabaseAsync,
     async openUrl(url) {
       window.open(url.replace('https://docs.google.com', FAKE_GOOGLE_URL), '_blank', 'noopener');

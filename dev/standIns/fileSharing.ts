@@ -7,7 +7,10 @@ export const previewFileSharing: FileSharing = {
   shareCsv: async (fileName, text) =>
     downloadFile(fileName, URL.createObjectURL(new Blob([text], { type: 'text/csv' }))),
   sharePng: async (fileName, base64) => downloadFile(fileName, `data:image/png;base64,${base64}`),
-  shareLink: (url) => navigator.clipboard.writeText(url),
+  async shareLink(url) {
+    await navigator.clipboard.writeText(url);
+    window.alert('A phone opens its share sheet here. The preview has copied the link instead.');
+  },
   deleteSharedFiles: noop,
 };
 

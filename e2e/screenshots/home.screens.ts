@@ -1,4 +1,5 @@
-import { answerConfirmation, createForm, getButton, getFormRow } from '../support/app';
+import { SESSION_STORAGE_KEY } from '../../src/services/session/sessionStorage';
+import { answerConfirmation, createForm, getButton, getFormRow, getSnackbar } from '../support/app';
 import { expect, test } from '../support/fixtures';
 import { openConsentPage } from '../support/session';
 import { captureScreen } from './captureScreen';
@@ -17,6 +18,13 @@ test('sign-in', async ({ page, context }) => {
   await context.setOffline(true);
   await expect(page.getByText('You are offline')).toBeVisible();
   await captureScreen(page, 'sign-in-offline');
+});
+
+test('a failed start', async ({ page }) => {
+  await page.addInitScript((key) => localStorage.setItem(key, 'not JSON'), SESSION_STORAGE_KEY);
+  await page.goto('/');
+  await expect(getButton(page, 'Try again')).toBeVisible();
+  await captureScreen(page, 'crash');
 });
 
 test('a list with no forms', async ({ page, google, email }) => {
@@ -42,6 +50,10 @@ test('a list with no forms', async ({ page, google, email }) => {
   await page.getByRole('radio', { name: 'Quiz' }).tap();
   await captureScreen(page, 'template-picker');
 
+  await getButton(page, 'Back').tap();
+  await expect(page.getByRole('alertdialog')).toBeVisible();
+  await captureScreen(page, 'template-picker-discard');
+
   await page.goto('/forms/unknown/build');
   await expect(getButton(page, 'Go to my forms')).toBeVisible();
   await captureScreen(page, 'form-missing');
@@ -65,6 +77,7 @@ test.describe(() => {
     await expect(page.getByRole('alertdialog')).toBeVisible();
     await captureScreen(page, 'form-list-remove');
     await answerConfirmation(page, 'Remove');
+    await expect(getSnackbar(page)).toBeVisible();
     await captureScreen(page, 'form-list-removed');
 
     await context.setOffline(true);

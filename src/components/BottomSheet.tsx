@@ -68,7 +68,7 @@ export function BottomSheet(props: SheetPanelProps): ReactElement {
         <SheetOpeningContext value={!hasOpened}>
           <SheetPanel {...props} />
         </SheetOpeningContext>
-        <OverlayHost bottomInset={insets.bottom} />
+        <OverlayHost />
       </GestureHandlerRootView>
     </Modal>
   );

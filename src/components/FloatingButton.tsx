@@ -1,5 +1,6 @@
 import { useFocusEffect } from '@react-navigation/native';
-import { type ReactElement, useCallback } from 'react';
+import { type ReactElement, useCallback, useState } from 'react';
+import type { LayoutRectangle } from 'react-native';
 
 import { RADIUS, SHADOW, SIZE, SPACING } from '../config/layout';
 import { useOverlays } from '../context/OverlayContext';
@@ -18,21 +19,27 @@ interface FloatingButtonProps {
 export function FloatingButton({ label, variant, onPress }: FloatingButtonProps): ReactElement {
   const styles = useStyles();
   const { store } = useOverlays();
+  const [layout, setLayout] = useState<LayoutRectangle | null>(null);
 
   useFocusEffect(
     useCallback(() => {
-      store.setState({ floatingButton: variant });
+      store.setState({ floatingButton: layout });
       return () => {
         // The next screen gains the focus before this one loses it.
-        if (store.getState().floatingButton === variant) {
+        if (store.getState().floatingButton === layout) {
           store.setState({ floatingButton: null });
         }
       };
-    }, [store, variant]),
+    }, [store, layout]),
   );
 
   return (
-    <Touchable aria-label={label} onPress={() => onPress()} style={styles.button}>
+    <Touchable
+      aria-label={label}
+      onPress={() => onPress()}
+      onLayout={(event) => setLayout(event.nativeEvent.layout)}
+      style={styles.button}
+    >
       <Icon name="add" size={variant === 'compact' ? 28 : 24} color="onPrimary" />
       {variant === 'extended' && (
         <Text variant="cardTitle" color="onPrimary" style={styles.label}>

@@ -1,6 +1,6 @@
 import { delay } from 'es-toolkit';
 import { createContext, type ReactElement, type ReactNode, useState } from 'react';
-import { Platform } from 'react-native';
+import { type LayoutRectangle, Platform } from 'react-native';
 import { createStore, type StoreApi } from 'zustand';
 
 import { getErrorMessage } from '../i18n/getErrorMessage';
@@ -30,8 +30,10 @@ export interface OverlayState {
   hostIds: string[];
   /** Calls of `runSystemModal` that have not finished. */
   systemModalCount: number;
-  /** The floating button on the focused screen, which the snackbar must not cover. */
-  floatingButton: 'compact' | 'extended' | null;
+  /** Focused tab navigators: two while the focus moves from one to the other. */
+  tabBarCount: number;
+  /** The layout of the focused screen's floating button, which the snackbar must not cover. */
+  floatingButton: LayoutRectangle | null;
 }
 
 export interface Overlays {
@@ -66,6 +68,7 @@ function createOverlays(): Overlays {
     confirmation: null,
     hostIds: [],
     systemModalCount: 0,
+    tabBarCount: 0,
     floatingButton: null,
   }));
 

@@ -13,7 +13,10 @@ export function useStartup(loadServices: ServicesLoader): AppServices | null {
   const { showBoundary } = useErrorBoundary();
 
   useEffect(() => {
-    Promise.all([loadServices(), loadAsync({ ...FONT_ASSETS, ...Ionicons.font })])
+    const loads = [loadServices(), loadAsync({ ...FONT_ASSETS, ...Ionicons.font })] as const;
+    // The crash screen needs the fonts too, so a failure waits for them.
+    Promise.allSettled(loads)
+      .then(() => Promise.all(loads))
       .then(([loadedServices]) => setServices(loadedServices))
       .finally(hideAsync)
       .catch(showBoundary);

@@ -6,11 +6,13 @@ import { BuilderScreen } from '../screens/builder/BuilderScreen';
 import { ResponsesScreen } from '../screens/responses/ResponsesScreen';
 import { ShareScreen } from '../screens/share/ShareScreen';
 import type { FormTabParams } from './routes';
+import { useTabBarRegistration } from './useTabBarRegistration';
 import { useTabOptions } from './useTabOptions';
 
 const Tabs = createBottomTabNavigator<FormTabParams>();
 
 export function FormTabs(): ReactElement {
+  useTabBarRegistration();
   return (
     <SyncSheetsProvider>
       <Tabs.Navigator backBehavior="none" screenOptions={useTabOptions()}>

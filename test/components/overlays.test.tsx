@@ -1,10 +1,15 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
+import { AccessibilityInfo } from 'react-native';
 
 import { Button } from '../../src/components/Button';
 import { useOverlays } from '../../src/context/OverlayContext';
 import { StorageError } from '../../src/db/database';
 import { useAsyncAction } from '../../src/hooks/useAsyncAction';
+import { getActionTimeoutMs } from '../../src/lib/device/actionTimeout';
+import type { DeviceServices } from '../../src/lib/device/deviceServices';
 import { renderWithProviders } from '../support/renderWithProviders';
+
+const device = { getActionTimeoutMs } as DeviceServices;
 
 function ActionButton({ action }) {
   const overlays = useOverlays();
@@ -17,11 +22,16 @@ async function pressButton(name: string) {
 }
 
 async function runAction(action) {
-  renderWithProviders(<ActionButton action={action} />);
+  renderWithProviders(<ActionButton action={action} />, { services: { device } });
   await pressButton('Run');
 }
 
-beforeEach(() => jest.useFakeTimers());
+beforeEach(() => {
+  jest.useFakeTimers();
+  jest
+    .mocked(AccessibilityInfo.getRecommendedTimeoutMillis)
+    .mockImplementation(async (timeoutMs) => timeoutMs);
+});
 
 it('dismisses a snackbar after its timeout', async () => {
   const onDismiss = jest.fn();
@@ -30,6 +40,17 @@ it('dismisses a snackbar after its timeout', async () => {
   act(() => jest.advanceTimersByTime(5_000));
 
   expect(onDismiss).toHaveBeenCalledTimes(1);
+});
+
+it('gives a screen reader more time to reach the action of a snackbar', async () => {
+  jest.mocked(AccessibilityInfo.isScreenReaderEnabled).mockResolvedValueOnce(true);
+  await runAction((overlays) =>
+    overlays.showSnackbar({ message: 'Moved', action: { label: 'Undo', onPress: jest.fn() } }),
+  );
+
+  act(() => jest.advanceTimersByTime(29_000));
+
+  expect(screen.getByRole('button', { name: 'Undo' })).toBeOnTheScreen();
 });
 
 it('dismisses a snackbar that another one replaces', async () => {

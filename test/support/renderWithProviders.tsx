@@ -22,7 +22,11 @@ interface RenderOptions {
 }
 
 export function renderWithProviders(element: ReactElement, options: RenderOptions = {}) {
-  const services = { connectionStore: createConnectionStore(), ...options.services } as AppServices;
+  const services = {
+    connectionStore: createConnectionStore(),
+    ...options.services,
+    device: { getActionTimeoutMs: async (timeoutMs) => timeoutMs, ...options.services?.device },
+  } as AppServices;
   const session = { account: buildAccount(), services: options.accountServices as AccountServices };
 
   function Providers({ children }: { children: ReactNode }) {
@@ -35,7 +39,7 @@ export function renderWithProviders(element: ReactElement, options: RenderOption
                 <FormContext value={options.localId ?? null}>{children}</FormContext>
               </NavigationContainer>
             </AccountProvider>
-            <OverlayHost bottomInset={0} />
+            <OverlayHost />
           </OverlayProvider>
         </ServicesContext>
       </I18nextProvider>

@@ -1,47 +1,25 @@
-import { type ReactElement, useEffect } from 'react';
+import type { ReactElement } from 'react';
 import { KeyboardStickyView } from 'react-native-keyboard-controller';
 import Animated, { FadeIn } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { DURATION_MS, RADIUS, SIZE, SPACING } from '../../config/layout';
-import { type OverlayState, type SnackbarRequest, useOverlays } from '../../context/OverlayContext';
-import { useServices } from '../../context/ServicesContext';
+import { type SnackbarRequest, useOverlays } from '../../context/OverlayContext';
 import { createStylesHook } from '../../context/ThemeContext';
 import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { Text } from '../Text';
 import { Touchable } from '../Touchable';
+import { useSnackbarDismissal } from './useSnackbarDismissal';
+import { useSnackbarPosition } from './useSnackbarPosition';
 
-const SNACKBAR_TIMEOUT_MS = 5_000;
-
-interface SnackbarProps {
-  request: SnackbarRequest;
-  bottomInset: number;
-  floatingButton: OverlayState['floatingButton'];
-}
-
-export function Snackbar({ request, bottomInset, floatingButton }: SnackbarProps): ReactElement {
+export function Snackbar({ request }: { request: SnackbarRequest }): ReactElement {
   const styles = useStyles();
-  const { store, dismissSnackbar } = useOverlays();
-  const { connectionStore } = useServices();
+  const { store } = useOverlays();
   const { left, right } = useSafeAreaInsets();
+  const { bottom, maxWidth } = useSnackbarPosition();
   const { message, action } = request;
   useAnnouncement(message);
-
-  useEffect(() => {
-    const timer = setTimeout(dismissSnackbar, SNACKBAR_TIMEOUT_MS);
-    return () => clearTimeout(timer);
-  }, [request, dismissSnackbar]);
-
-  // Timers stop in the background, and an offer to undo keeps its edit from being sent.
-  useEffect(
-    () =>
-      connectionStore.subscribe(({ isForeground }) => {
-        if (!isForeground && request.onDismiss) {
-          dismissSnackbar();
-        }
-      }),
-    [connectionStore, request, dismissSnackbar],
-  );
+  useSnackbarDismissal(request);
 
   function handleActionPress(): void {
     store.setState({ snackbar: null });
@@ -50,18 +28,14 @@ export function Snackbar({ request, bottomInset, floatingButton }: SnackbarProps
 
   return (
     <KeyboardStickyView
-      offset={{ opened: bottomInset }}
-      style={[
-        styles.anchor,
-        { left, right, bottom: bottomInset },
-        floatingButton && styles[floatingButton],
-      ]}
+      offset={{ opened: bottom }}
+      style={[styles.anchor, { left, right, bottom }]}
     >
       <Animated.View
         role="status"
         testID="snackbar"
         entering={FadeIn.duration(DURATION_MS.fast)}
-        style={styles.snackbar}
+        style={[styles.snackbar, { maxWidth }]}
       >
         <Text color="inverseText" style={styles.message}>
           {message}
@@ -78,22 +52,11 @@ export function Snackbar({ request, bottomInset, floatingButton }: SnackbarProps
   );
 }
 
-const FLOATING_BUTTON_MARGIN = SPACING.lg + SIZE.floatingButton + SPACING.md;
-
 const useStyles = createStylesHook((colors) => ({
-  anchor: {
-    position: 'absolute',
-    marginLeft: SPACING.lg,
-    marginRight: SPACING.lg,
-    marginBottom: SPACING.lg,
-    pointerEvents: 'box-none',
-  },
-  compact: { marginRight: FLOATING_BUTTON_MARGIN },
-  extended: { marginBottom: FLOATING_BUTTON_MARGIN },
+  anchor: { position: 'absolute', margin: SPACING.lg, pointerEvents: 'box-none' },
   snackbar: {
     flexDirection: 'row',
     alignItems: 'center',
-    maxWidth: 480,
     minHeight: SIZE.floatingButton,
     borderRadius: RADIUS.button,
     backgroundColor: colors.inverseSurface,

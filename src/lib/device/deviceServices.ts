@@ -4,6 +4,7 @@ import { Linking } from 'react-native';
 
 import type { Environment } from '../../config/environment';
 import type { SqlConnection } from '../../db/database';
+import { getActionTimeoutMs } from './actionTimeout';
 import { type AlertDevice, createAlertDevice } from './alerts/alertDevice';
 import { type AuthBrowser, createAuthBrowser } from './authBrowser';
 import { DateTimeField, type DateTimeFieldProps } from './DateTimeField';
@@ -25,6 +26,7 @@ export interface DeviceServices {
   photoLibrary: PhotoLibrary;
   alerts: AlertDevice;
   DateTimeField: ComponentType<DateTimeFieldProps>;
+  getActionTimeoutMs: typeof getActionTimeoutMs;
   openSqlConnection(databaseName: string): Promise<SqlConnection>;
   openUrl(url: string): Promise<void>;
   setAppearance: typeof setSystemAppearance;
@@ -41,6 +43,7 @@ export function createDeviceServices(environment: Environment): DeviceServices {
     photoLibrary,
     alerts: createAlertDevice(),
     DateTimeField,
+    getActionTimeoutMs,
     openSqlConnection: openDatabaseAsync,
     openUrl: (url) => Linking.openURL(url),
     setAppearance: setSystemAppearance,

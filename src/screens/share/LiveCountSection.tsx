@@ -3,7 +3,6 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Card } from '../../components/Card';
-import { Divider } from '../../components/Divider';
 import { Icon } from '../../components/Icon';
 import { IconTile } from '../../components/IconTile';
 import { ListRow } from '../../components/ListRow';
@@ -28,7 +27,8 @@ export function LiveCountSection(): ReactElement {
           trailing={<Icon name="chevron-forward" />}
           onPress={() => navigation.navigate('Present', { localId })}
         />
-        <Divider />
+      </Card>
+      <Card variant="rows">
         <AlertToggles localId={localId} />
       </Card>
     </>
