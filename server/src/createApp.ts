@@ -1,10 +1,12 @@
 import { Hono } from 'hono';
 import { except } from 'hono/combine';
+import { compress } from 'hono/compress';
 import { cors } from 'hono/cors';
 import { secureHeaders } from 'hono/secure-headers';
 
 import type { AppDependencies } from './appDependencies';
 import { createAppLinkRouter } from './appLinks/appLinkRouter';
+import { listResponsesRoute } from './counts/countRoutes';
 import { createCountModule } from './counts/createCountModule';
 import { createDiagnosticRouter } from './diagnostics/diagnosticRouter';
 import { createDriveRouter } from './drive/driveRouter';
@@ -86,6 +88,7 @@ export function createApp(dependencies: AppDependencies): Application {
     .use(requireSession())
     .use(batchPath, limitBytesInFlight(settings.MAX_BATCH_BODY_BYTES))
     .use(batchPath, limitBodySize(settings.MAX_BATCH_BODY_BYTES), limitJsonStructure(settings))
+    .use(listResponsesRoute.getRoutingPath(), compress())
     .route('/', createSessionRouter(sessionDependencies))
     .route('/', createFormRouter({ imageStore, maxImageBytes: settings.MAX_IMAGE_BYTES }))
     .route('/', createSharingRouter())

@@ -205,3 +205,14 @@ describe('GET /forms/{formId}/responses', () => {
     expect(count).not.toHaveProperty('errorCode');
   });
 });
+
+it('compresses a page of responses', async () => {
+  const { stack, user, formId } = await setUpForm(50);
+
+  const response = await fetch(`${stack.apiUrl}/forms/${formId}/responses`, {
+    headers: { Authorization: `Bearer ${user.token}`, 'Accept-Encoding': 'gzip' },
+  });
+
+  expect(response.headers.get('Content-Encoding')).toBe('gzip');
+  expect(await response.json()).toHaveProperty('responses.length', 50);
+});
