@@ -3,10 +3,10 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import { SPACING } from '../../config/layout';
+import type { AppErrorCode } from '../../domain/errorCodes';
 import { useFileAccessRequest } from '../../hooks/sharing/useFileAccessRequest';
 import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { useAsyncAction } from '../../hooks/useAsyncAction';
-import type { AppErrorCode } from '../../lib/getErrorCode';
 import type { FormSummary } from '../../services/forms/types';
 import { Banner } from '../Banner';
 import { Button } from '../Button';

@@ -3,7 +3,6 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import type { ColorName } from '../../config/colors';
 import { SPACING } from '../../config/layout';
 import { useIsCountStale } from '../../hooks/alerts/useIsCountStale';
 import { useNow } from '../../hooks/useNow';
@@ -13,13 +12,8 @@ import { Text } from '../Text';
 
 const DATE_CHECK_INTERVAL_MS = 60_000;
 
-interface CountAgeProps {
-  checkedAt: number;
-  color?: ColorName;
-}
-
-/** "as of 9:41", marked as out of date once the count is stale. */
-export function CountAge({ checkedAt, color = 'textSecondary' }: CountAgeProps): ReactElement {
+/** For a gradient: "as of 9:41", marked as out of date once the count is stale. */
+export function CountAge({ checkedAt }: { checkedAt: number }): ReactElement {
   const { t } = useTranslation();
   const now = useNow(DATE_CHECK_INTERVAL_MS);
   const isStale = useIsCountStale(checkedAt);
@@ -30,8 +24,8 @@ export function CountAge({ checkedAt, color = 'textSecondary' }: CountAgeProps):
 
   return (
     <View style={styles.row}>
-      {isStale && <Icon name="time-outline" size={14} color={color} />}
-      <Text variant="caption" color={color} style={styles.text}>
+      {isStale && <Icon name="time-outline" size={14} color="onGradientSecondary" />}
+      <Text variant="caption" color="onGradientSecondary" style={styles.text}>
         {isStale ? t('liveCount.outOfDate', { age }) : age}
       </Text>
     </View>

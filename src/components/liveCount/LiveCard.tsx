@@ -33,7 +33,7 @@ export function LiveCard({ summary }: { summary: FormSummary }): ReactElement | 
     >
       <GradientCard style={styles.card}>
         <View style={styles.header}>
-          <LiveChip checkedAt={count.checkedAt} />
+          <LiveChip localId={localId} />
           <Text
             variant="caption"
             color="onGradientSecondary"
@@ -49,7 +49,7 @@ export function LiveCard({ summary }: { summary: FormSummary }): ReactElement | 
             <Text variant="caption" color="onGradientSecondary">
               {t('common.responseUnit', { count: count.total })}
             </Text>
-            <CountAge checkedAt={count.checkedAt} color="onGradientSecondary" />
+            <CountAge checkedAt={count.checkedAt} />
           </View>
           {!isStale && <ArrivalBars arrivals={count.recentArrivals} />}
         </View>

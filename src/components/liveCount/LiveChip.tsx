@@ -2,15 +2,18 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
+import { useCheckErrorCode } from '../../hooks/alerts/useCheckErrorCode';
+import { useFormCount } from '../../hooks/alerts/useFormCount';
 import { useIsCountStale } from '../../hooks/alerts/useIsCountStale';
 import { useCanReachServer } from '../../hooks/useConnection';
 import { Chip } from '../Chip';
 
 /** For a gradient card: "Live" while the count is being updated, otherwise "Paused". */
-export function LiveChip({ checkedAt }: { checkedAt: number | undefined }): ReactElement {
+export function LiveChip({ localId }: { localId: string }): ReactElement {
   const { t } = useTranslation();
-  const isStale = useIsCountStale(checkedAt);
-  const isLive = useCanReachServer() && !isStale;
+  const isStale = useIsCountStale(useFormCount(localId)?.checkedAt);
+  const checkErrorCode = useCheckErrorCode(localId);
+  const isLive = useCanReachServer() && !isStale && checkErrorCode === null;
   return (
     <Chip
       tone="onGradient"

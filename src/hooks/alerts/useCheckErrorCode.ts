@@ -1,7 +1,7 @@
 import { useStore } from 'zustand';
 
 import { useAccountServices } from '../../context/AccountContext';
-import type { ApiErrorCode } from '../../lib/api/ApiError';
+import type { ApiErrorCode } from '../../domain/errorCodes';
 
 /** Why the server has stopped checking the form's count, or `null`. */
 export function useCheckErrorCode(localId: string): ApiErrorCode | null {

@@ -5,6 +5,7 @@ import { StyleSheet, View } from 'react-native';
 import { AnimatedCount } from '../../components/AnimatedCount';
 import { CountAge } from '../../components/liveCount/CountAge';
 import { Text } from '../../components/Text';
+import { SPACING } from '../../config/layout';
 import { useFormLocalId } from '../../context/FormContext';
 import { useCheckErrorCode } from '../../hooks/alerts/useCheckErrorCode';
 import { useFormCount } from '../../hooks/alerts/useFormCount';
@@ -33,7 +34,7 @@ export function PresentCount({ fontSize }: { fontSize: number }): ReactElement {
           <Text variant="heading" weight="medium" color="onGradient">
             {t('common.responseUnit', { count: count.total })}
           </Text>
-          <CountAge checkedAt={count.checkedAt} color="onGradientSecondary" />
+          <CountAge checkedAt={count.checkedAt} />
         </>
       )}
       {isCounting && <Text color="onGradientSecondary">{t('liveCount.present.counting')}</Text>}
@@ -48,5 +49,5 @@ export function PresentCount({ fontSize }: { fontSize: number }): ReactElement {
 
 const styles = StyleSheet.create({
   container: { alignItems: 'center' },
-  error: { textAlign: 'center' },
+  error: { marginTop: SPACING.sm, textAlign: 'center' },
 });

@@ -70,7 +70,7 @@ export function PresentScreen(): ReactElement {
           label={t('common.close')}
           onPress={navigation.goBack}
         />
-        {count && <LiveChip checkedAt={count.checkedAt} />}
+        {count && <LiveChip localId={localId} />}
       </View>
       <ConnectionBanner offlineMessage={t('liveCount.present.offline')} />
       <View style={styles.warning}>

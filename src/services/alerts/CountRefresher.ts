@@ -22,13 +22,10 @@ const RATE_LIMIT_RETRY_OPTIONS = {
 
 /** Fetches counts once, for forms that no poll covers. */
 export class CountRefresher {
-  private readonly context: AlertsContext;
   private readonly semaphore = new Semaphore(MAX_CONCURRENT_REQUEST_COUNT);
   private readonly requestTimes = new Map<string, number>();
 
-  constructor(context: AlertsContext) {
-    this.context = context;
-  }
+  constructor(private readonly context: AlertsContext) {}
 
   async refreshCounts(localIds: readonly string[], options: RefreshOptions = {}): Promise<void> {
     await Promise.all(

@@ -7,16 +7,13 @@ import { type AlertsContext, findForm, updateSettings } from './alertsContext';
 
 /** Keeps the device's live counts and the stored toggles in agreement. */
 export class LiveCountManager {
-  private readonly context: AlertsContext;
-  /** Without it, a refresh would end a count that has started but whose id is not yet stored. */
+  /** Without it, `reconcileCounts` would end a started count whose id is not yet stored. */
   private readonly lock = new Mutex();
   /** By `localId`: arrivals since the live count started or the app was last opened. */
   private readonly newCounts = new Map<string, number>();
   private readonly displayedContents = new Map<string, LiveCountContent>();
 
-  constructor(context: AlertsContext) {
-    this.context = context;
-  }
+  constructor(private readonly context: AlertsContext) {}
 
   addNewCount(localId: string, newCount: number): void {
     this.newCounts.set(localId, (this.newCounts.get(localId) ?? 0) + newCount);
@@ -58,7 +55,7 @@ export class LiveCountManager {
   }
 
   /** Redraws the running counts, records those that ended, and ends those that no form owns. */
-  refreshCounts(): Promise<void> {
+  reconcileCounts(): Promise<void> {
     const { device, settings } = this.context;
     return this.lock.runExclusive(async () => {
       const unownedIds = new Set(await device.liveCount.listRunningIds());

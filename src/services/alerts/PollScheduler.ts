@@ -11,8 +11,6 @@ const MAX_POLL_RETRY_DELAY_MS = 30_000;
 
 /** Decides when the channel is polled, and for which forms. */
 export class PollScheduler {
-  private readonly context: AlertsContext;
-  private readonly afterPoll: () => Promise<void>;
   private readonly watches = new Set<{ localId: string }>();
   private timer: ReturnType<typeof setTimeout> | undefined;
   private failedPollCount = 0;
@@ -20,11 +18,11 @@ export class PollScheduler {
   private isStopped = false;
   private isBackgroundPollEnabled: boolean | null = null;
 
-  /** `afterPoll` also runs after a poll that failed, or was skipped for lack of a connection. */
-  constructor(context: AlertsContext, afterPoll: () => Promise<void>) {
-    this.context = context;
-    this.afterPoll = afterPoll;
-  }
+  /** `updateDevice` runs after each poll, including one that failed or was skipped offline. */
+  constructor(
+    private readonly context: AlertsContext,
+    private readonly updateDevice: () => Promise<void>,
+  ) {}
 
   watchForm(localId: string): () => void {
     const watch = { localId };
@@ -45,7 +43,7 @@ export class PollScheduler {
     try {
       await this.context.channel.poll(this.listLiveFormIds());
     } finally {
-      await this.afterPoll();
+      await this.updateDevice();
     }
   }
 
@@ -75,7 +73,7 @@ export class PollScheduler {
     this.isPolling = true;
     try {
       const isServerReachable = canReachServer(connectionStore.getState());
-      await (isServerReachable ? this.pollCounts() : this.afterPoll());
+      await (isServerReachable ? this.pollCounts() : this.updateDevice());
       this.failedPollCount = 0;
     } catch (error) {
       this.failedPollCount += 1;

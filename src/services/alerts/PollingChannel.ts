@@ -35,10 +35,8 @@ export async function openPollingChannel(
   return new PollingChannel(countsApi, registrations);
 }
 
-/** The device's registrations are the truth: each poll brings the server's in line with them. */
+/** The device's registrations are authoritative: each poll reconciles the server's with them. */
 class PollingChannel implements PushChannel {
-  private readonly countsApi: CountsApi;
-  private readonly registrations: Registrations;
   /** Serialises requests, so that a reply never describes an older set of registrations. */
   private readonly requestLock = new Mutex();
   /** Forms that the server refused to register again; only `register` retries them. */
@@ -46,10 +44,10 @@ class PollingChannel implements PushChannel {
   private eventListener?: (event: PushEvent) => Promise<void>;
   private statusListener?: (status: CheckStatus) => void;
 
-  constructor(countsApi: CountsApi, registrations: Registrations) {
-    this.countsApi = countsApi;
-    this.registrations = registrations;
-  }
+  constructor(
+    private readonly countsApi: CountsApi,
+    private readonly registrations: Registrations,
+  ) {}
 
   register(formId: string): Promise<void> {
     return this.requestLock.runExclusive(async () => {

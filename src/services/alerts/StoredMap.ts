@@ -9,14 +9,14 @@ type RowWriter<Value> = (connection: SqlConnection, key: string, value: Value) =
 /** An observable copy of a table. It changes only after the write has committed. */
 export class StoredMap<Value> {
   readonly store: StoreApi<ReadonlyMap<string, Value>>;
-  private readonly database: Database;
-  private readonly writeRow: RowWriter<Value>;
   private readonly lock = new Mutex();
 
-  constructor(database: Database, rows: ReadonlyMap<string, Value>, writeRow: RowWriter<Value>) {
+  constructor(
+    private readonly database: Database,
+    rows: ReadonlyMap<string, Value>,
+    private readonly writeRow: RowWriter<Value>,
+  ) {
     this.store = createStore(() => rows);
-    this.database = database;
-    this.writeRow = writeRow;
   }
 
   getValue(key: string): Value | undefined {

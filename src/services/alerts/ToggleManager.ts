@@ -6,17 +6,15 @@ export type ToggleName = 'alerts' | 'liveCount';
 
 /** Applies the toggles. A form is registered exactly while one of its two toggles is on. */
 export class ToggleManager {
-  private readonly context: AlertsContext;
-  private readonly liveCounts: LiveCountManager;
-  /** `turnOn` calls in progress. Deleting an entry cancels its call. */
+  /** `turnOnToggle` calls in progress. Deleting an entry cancels its call. */
   private readonly pendingRequests = new Set<{ localId: string }>();
 
-  constructor(context: AlertsContext, liveCounts: LiveCountManager) {
-    this.context = context;
-    this.liveCounts = liveCounts;
-  }
+  constructor(
+    private readonly context: AlertsContext,
+    private readonly liveCounts: LiveCountManager,
+  ) {}
 
-  async turnOn(localId: string, toggleName: ToggleName): Promise<void> {
+  async turnOnToggle(localId: string, toggleName: ToggleName): Promise<void> {
     const formId = findForm(this.context, 'localId', localId)?.formId;
     if (!formId) {
       throw new Error(`form ${localId} has no formId`);
@@ -36,7 +34,7 @@ export class ToggleManager {
     }
   }
 
-  async turnOff(localId: string, toggleName: ToggleName): Promise<void> {
+  async turnOffToggle(localId: string, toggleName: ToggleName): Promise<void> {
     await this.applyToggle(localId, toggleName, false);
     await this.unregisterUnusedForms();
   }

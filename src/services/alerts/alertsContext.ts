@@ -4,7 +4,7 @@ import { replaceAlertSettings, selectAlertSettings } from '../../db/alertSetting
 import { replaceFormCount, selectFormCounts } from '../../db/formCountsRepository';
 import { type AlertSettings, DEFAULT_ALERT_SETTINGS } from '../../domain/alerts/alertSettings';
 import { type CountUpdate, type FormCount, mergeCount } from '../../domain/alerts/formCount';
-import type { ApiErrorCode } from '../../lib/api/ApiError';
+import type { ApiErrorCode } from '../../domain/errorCodes';
 import type { CountsApi } from '../../lib/api/countsApi';
 import type { AlertDevice } from '../../lib/device/alerts/types';
 import type { AccountDependencies } from '../accountDependencies';

@@ -62,7 +62,7 @@ export async function startAlertsService(dependencies: AlertsDependencies): Prom
 
   /** A live count that the system has ended leaves an unused registration, hence this order. */
   async function updateDevice(): Promise<void> {
-    await liveCounts.refreshCounts();
+    await liveCounts.reconcileCounts();
     await toggles.unregisterUnusedForms();
     await scheduler.updateBackgroundPoll();
   }
@@ -92,7 +92,9 @@ export async function startAlertsService(dependencies: AlertsDependencies): Prom
     settingsStore: context.settings.store,
     statusStore: context.statusStore,
     async setToggle(localId, toggleName, isOn) {
-      await (isOn ? toggles.turnOn(localId, toggleName) : toggles.turnOff(localId, toggleName));
+      await (isOn
+        ? toggles.turnOnToggle(localId, toggleName)
+        : toggles.turnOffToggle(localId, toggleName));
       scheduler.restartPolling();
       // The toggle has changed, so this failure must not be shown as a refusal.
       await scheduler.updateBackgroundPoll().catch(reportFailure);

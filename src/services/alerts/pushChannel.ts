@@ -1,5 +1,5 @@
 import type { CountUpdate } from '../../domain/alerts/formCount';
-import type { ApiErrorCode } from '../../lib/api/ApiError';
+import type { ApiErrorCode } from '../../domain/errorCodes';
 
 export interface PushEvent extends CountUpdate {
   formId: string;

@@ -2,6 +2,7 @@ import { act, fireEvent, screen } from '@testing-library/react-native';
 
 import { AlertSettingsSection } from '../../../src/components/liveCount/AlertSettingsSection';
 import { AlertToggles } from '../../../src/components/liveCount/AlertToggles';
+import { LiveChip } from '../../../src/components/liveCount/LiveChip';
 import type { AppServices } from '../../../src/services/appServices';
 import { setUpAlerts } from '../../support/alerts/alertsHarness';
 import { renderWithProviders } from '../../support/renderWithProviders';
@@ -76,6 +77,17 @@ it('disables both toggles until the form exists at Google', async () => {
 
   expect(screen.getAllByRole('switch', { disabled: true })).toHaveLength(2);
   expect(screen.getAllByText('Available once this form has synced')).toHaveLength(2);
+});
+
+it('labels a recent count as paused once the server has stopped checking it', async () => {
+  const { harness, form, server, options } = await setUpRendering();
+  await form.turnOnToggle('liveCount');
+  server.formErrorCodes.set(form.formId, 'not_found');
+  await harness.waitForPoll();
+
+  renderWithProviders(<LiveChip localId={form.localId} />, options);
+
+  expect(screen.getByText('Paused')).toBeVisible();
 });
 
 describe('in Settings', () => {

@@ -5,7 +5,7 @@ import { noOpLiveCount } from '../../support/alerts/noOpLiveCount';
 
 it('alerts "1 new response" for each of two separate arrivals', async () => {
   const { harness, form } = await setUpAlerts();
-  await form.turnOn('alerts');
+  await form.turnOnToggle('alerts');
 
   form.submitResponses();
   await harness.waitForPoll();
@@ -17,7 +17,7 @@ it('alerts "1 new response" for each of two separate arrivals', async () => {
 
 it('shows one alert, with the form’s title, for a batch', async () => {
   const { harness, form, system } = await setUpAlerts();
-  await form.turnOn('alerts');
+  await form.turnOnToggle('alerts');
 
   form.submitResponses(3);
   await harness.waitForPoll();
@@ -30,7 +30,7 @@ it('shows one alert, with the form’s title, for a batch', async () => {
 it('alerts on arrivals while the total falls', async () => {
   const { harness, form, server } = await setUpAlerts();
   form.submitResponses(5);
-  await form.turnOn('alerts');
+  await form.turnOnToggle('alerts');
 
   server.deleteResponses(form.formId, 3);
   form.submitResponses(2);
@@ -44,7 +44,7 @@ it('does not alert on responses that predate the toggle', async () => {
   const { harness, form } = await setUpAlerts();
   form.submitResponses(4);
 
-  await form.turnOn('alerts');
+  await form.turnOnToggle('alerts');
   await harness.waitForPoll();
 
   expect(harness.listAlertBodies()).toEqual([]);
@@ -53,10 +53,10 @@ it('does not alert on responses that predate the toggle', async () => {
 
 it('does not alert on responses that arrived while only the live count was on', async () => {
   const { harness, form } = await setUpAlerts();
-  await form.turnOn('liveCount');
+  await form.turnOnToggle('liveCount');
   form.submitResponses(2);
 
-  await form.turnOn('alerts');
+  await form.turnOnToggle('alerts');
   await harness.waitForPoll();
 
   expect(harness.listAlertBodies()).toEqual([]);
@@ -64,11 +64,11 @@ it('does not alert on responses that arrived while only the live count was on', 
 
 it('does not alert on responses that arrived while an undeleted registration was off', async () => {
   const { harness, form } = await setUpAlerts();
-  await form.turnOn('alerts');
-  await form.turnOff('alerts');
+  await form.turnOnToggle('alerts');
+  await form.turnOffToggle('alerts');
   form.submitResponses(2);
 
-  await form.turnOn('alerts');
+  await form.turnOnToggle('alerts');
   await harness.waitForPoll();
 
   expect(harness.listAlertBodies()).toEqual([]);
@@ -76,10 +76,10 @@ it('does not alert on responses that arrived while an undeleted registration was
 
 it('loses no alert when the live count starts between two polls', async () => {
   const { harness, form } = await setUpAlerts();
-  await form.turnOn('alerts');
+  await form.turnOnToggle('alerts');
   form.submitResponses(2);
 
-  await form.turnOn('liveCount');
+  await form.turnOnToggle('liveCount');
   await harness.waitForPoll();
 
   expect(harness.listAlertBodies()).toEqual(['2 new responses']);
@@ -87,7 +87,7 @@ it('loses no alert when the live count starts between two polls', async () => {
 
 it('alerts once when polls overlap', async () => {
   const { harness, form } = await setUpAlerts();
-  await form.turnOn('alerts');
+  await form.turnOnToggle('alerts');
   form.submitResponses();
 
   await Promise.all([harness.alerts.pollCounts(), harness.alerts.pollCounts()]);
@@ -97,7 +97,7 @@ it('alerts once when polls overlap', async () => {
 
 it('does not repeat an alert after a relaunch', async () => {
   const { harness, form } = await setUpAlerts();
-  await form.turnOn('alerts');
+  await form.turnOnToggle('alerts');
   form.submitResponses();
   await harness.waitForPoll();
 
@@ -109,7 +109,7 @@ it('does not repeat an alert after a relaunch', async () => {
 
 it('does not repeat an alert when the app is killed while showing it', async () => {
   const { harness, form } = await setUpAlerts();
-  await form.turnOn('alerts');
+  await form.turnOnToggle('alerts');
   const showAlert = jest
     .spyOn(harness.dependencies.device.notifications, 'showAlert')
     .mockReturnValueOnce(new Promise(() => {}));
@@ -124,7 +124,7 @@ it('does not repeat an alert when the app is killed while showing it', async () 
 
 it('defers an alert whose count could not be stored', async () => {
   const { harness, form } = await setUpAlerts();
-  await form.turnOn('alerts');
+  await form.turnOnToggle('alerts');
   jest
     .spyOn(harness.dependencies.database, 'runTransaction')
     .mockRejectedValueOnce(new Error('disk full'));
@@ -138,7 +138,7 @@ it('defers an alert whose count could not be stored', async () => {
 
 it('has shown the alert when the background task’s poll resolves', async () => {
   const { harness, form } = await setUpAlerts();
-  await form.turnOn('alerts');
+  await form.turnOnToggle('alerts');
   await harness.relaunchApp({ isForeground: false });
   form.submitResponses(2);
 

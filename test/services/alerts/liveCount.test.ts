@@ -7,7 +7,7 @@ it('starts with the total, its time and a link to the Responses tab', async () =
   jest.setSystemTime(new Date(2027, 0, 8, 9, 41));
   form.submitResponses(128);
 
-  await form.turnOn('liveCount');
+  await form.turnOnToggle('liveCount');
 
   expect(harness.listLiveCounts()).toMatchObject([
     {
@@ -24,7 +24,7 @@ it('starts with the total, its time and a link to the Responses tab', async () =
 it('adds up the arrivals since it started', async () => {
   const { harness, form } = await setUpAlerts();
   form.submitResponses(10);
-  await form.turnOn('liveCount');
+  await form.turnOnToggle('liveCount');
 
   form.submitResponses(1);
   await harness.waitForPoll();
@@ -36,7 +36,7 @@ it('adds up the arrivals since it started', async () => {
 
 it('stops calling responses new once the app is opened again', async () => {
   const { harness, form } = await setUpAlerts({ keepsAppRunning: true });
-  await form.turnOn('liveCount');
+  await form.turnOnToggle('liveCount');
   await harness.setConnection({ isForeground: false });
   form.submitResponses();
   await harness.waitForPoll();
@@ -49,7 +49,7 @@ it('stops calling responses new once the app is opened again', async () => {
 it('keeps the last total and turns stale while offline', async () => {
   const { harness, form } = await setUpAlerts();
   form.submitResponses(7);
-  await form.turnOn('liveCount');
+  await form.turnOnToggle('liveCount');
 
   await harness.setConnection({ isOnline: false });
   await jest.advanceTimersByTimeAsync(THREE_MINUTES_MS);
@@ -59,7 +59,7 @@ it('keeps the last total and turns stale while offline', async () => {
 
 it('turns stale while the server fails', async () => {
   const { harness, form, server } = await setUpAlerts();
-  await form.turnOn('liveCount');
+  await form.turnOnToggle('liveCount');
 
   server.outageErrorCode = 'internal_error';
   await jest.advanceTimersByTimeAsync(THREE_MINUTES_MS);
@@ -69,7 +69,7 @@ it('turns stale while the server fails', async () => {
 
 it('reattaches to the running count after a relaunch', async () => {
   const { harness, form, system } = await setUpAlerts();
-  await form.turnOn('liveCount');
+  await form.turnOnToggle('liveCount');
   form.submitResponses(2);
 
   await harness.relaunchApp();
@@ -81,16 +81,16 @@ it('reattaches to the running count after a relaunch', async () => {
 it('starts one count when it is turned on twice', async () => {
   const { form, system } = await setUpAlerts();
 
-  await Promise.all([form.turnOn('liveCount'), form.turnOn('liveCount')]);
+  await Promise.all([form.turnOnToggle('liveCount'), form.turnOnToggle('liveCount')]);
 
   expect(system.startedLiveCountCount).toBe(1);
 });
 
 it('ends with its toggle', async () => {
   const { harness, form } = await setUpAlerts();
-  await form.turnOn('liveCount');
+  await form.turnOnToggle('liveCount');
 
-  await form.turnOff('liveCount');
+  await form.turnOffToggle('liveCount');
 
   expect(harness.listLiveCounts()).toEqual([]);
   expect(form.getSettings()).toMatchObject({ liveCountId: null, wasLiveCountEnded: false });
@@ -98,7 +98,7 @@ it('ends with its toggle', async () => {
 
 it('records that the system ended it', async () => {
   const { harness, form, system } = await setUpAlerts();
-  await form.turnOn('liveCount');
+  await form.turnOnToggle('liveCount');
 
   system.liveCounts.clear();
   await harness.waitForPoll();
@@ -108,7 +108,7 @@ it('records that the system ended it', async () => {
 
 it('deletes the registration after the system ended it', async () => {
   const { harness, form, server, system } = await setUpAlerts();
-  await form.turnOn('liveCount');
+  await form.turnOnToggle('liveCount');
 
   system.liveCounts.clear();
   await harness.waitForPoll();
@@ -118,9 +118,9 @@ it('deletes the registration after the system ended it', async () => {
 
 it('ends at launch a count whose id was never stored', async () => {
   const { harness, form } = await setUpAlerts();
-  await form.turnOn('liveCount');
+  await form.turnOnToggle('liveCount');
   const [content] = harness.listLiveCounts();
-  await form.turnOff('liveCount');
+  await form.turnOffToggle('liveCount');
   await harness.dependencies.device.liveCount.start(content);
 
   await harness.relaunchApp();
@@ -132,7 +132,7 @@ it('reports that the system settings forbid it, and leaves no registration', asy
   const { harness, form, server, system } = await setUpAlerts();
   system.allowsLiveCounts = false;
 
-  await form.turnOn('liveCount');
+  await form.turnOnToggle('liveCount');
   await harness.waitForPoll();
 
   expect(harness.alerts.statusStore.getState().isLiveCountBlocked).toBe(true);
@@ -142,7 +142,7 @@ it('reports that the system settings forbid it, and leaves no registration', asy
 it('does not start if the app left the foreground during the registration', async () => {
   const { harness, form, server } = await setUpAlerts();
   const deliverReplies = server.holdReplies();
-  const turningOn = form.turnOn('liveCount');
+  const turningOn = form.turnOnToggle('liveCount');
 
   await harness.setConnection({ isForeground: false });
   deliverReplies();
@@ -156,7 +156,7 @@ it('shortens a long title without splitting a character', async () => {
   const { harness } = await setUpAlerts();
   const form = await harness.addForm(`a${'🧪'.repeat(140)}`);
 
-  await form.turnOn('liveCount');
+  await form.turnOnToggle('liveCount');
 
   expect(harness.listLiveCounts()).toMatchObject([{ title: `a${'🧪'.repeat(99)}` }]);
 });

@@ -25,7 +25,7 @@ it.each([
   'polls $expectedCount times a minute for $toggleName (isForeground $isForeground, keepsAppRunning $keepsAppRunning)',
   async ({ toggleName, isForeground, keepsAppRunning, expectedCount }) => {
     const { harness, form, server } = await setUpAlerts({ keepsAppRunning });
-    await form.turnOn(toggleName);
+    await form.turnOnToggle(toggleName);
 
     await harness.setConnection({ isForeground });
 
@@ -60,7 +60,7 @@ it('takes a watched form off the fast schedule in the background', async () => {
   const { harness, form, server } = await setUpAlerts({ keepsAppRunning: true });
   const watchedForm = await harness.addForm('Feedback');
   harness.alerts.watchForm(watchedForm.localId);
-  await form.turnOn('liveCount');
+  await form.turnOnToggle('liveCount');
 
   await harness.setConnection({ isForeground: false });
 
@@ -70,8 +70,8 @@ it('takes a watched form off the fast schedule in the background', async () => {
 it('alerts on every form in the background while one live count keeps the app running', async () => {
   const { harness, form } = await setUpAlerts({ keepsAppRunning: true });
   const otherForm = await harness.addForm('Feedback');
-  await form.turnOn('liveCount');
-  await otherForm.turnOn('alerts');
+  await form.turnOnToggle('liveCount');
+  await otherForm.turnOnToggle('alerts');
   await harness.setConnection({ isForeground: false });
 
   otherForm.submitResponses();
@@ -82,7 +82,7 @@ it('alerts on every form in the background while one live count keeps the app ru
 
 it('polls at once on resume', async () => {
   const { harness, form } = await setUpAlerts();
-  await form.turnOn('alerts');
+  await form.turnOnToggle('alerts');
   await harness.setConnection({ isForeground: false });
   form.submitResponses();
 
@@ -95,7 +95,7 @@ it.each([{ isOnline: false }, { isSessionExpired: true }])(
   'sends no poll with %o',
   async (state) => {
     const { harness, form, server } = await setUpAlerts();
-    await form.turnOn('liveCount');
+    await form.turnOnToggle('liveCount');
 
     await harness.setConnection(state);
 
@@ -105,7 +105,7 @@ it.each([{ isOnline: false }, { isSessionExpired: true }])(
 
 it('backs off to one poll in 30 s during an outage', async () => {
   const { form, server } = await setUpAlerts();
-  await form.turnOn('liveCount');
+  await form.turnOnToggle('liveCount');
 
   server.outageErrorCode = 'internal_error';
   await jest.advanceTimersByTimeAsync(10 * 60_000);
@@ -115,7 +115,7 @@ it('backs off to one poll in 30 s during an outage', async () => {
 
 it('reports an outage once', async () => {
   const { harness, form, server } = await setUpAlerts();
-  await form.turnOn('liveCount');
+  await form.turnOnToggle('liveCount');
 
   server.outageErrorCode = 'internal_error';
   await jest.advanceTimersByTimeAsync(60_000);
@@ -125,7 +125,7 @@ it('reports an outage once', async () => {
 
 it('catches up after an outage', async () => {
   const { harness, form, server } = await setUpAlerts();
-  await form.turnOn('alerts');
+  await form.turnOnToggle('alerts');
   server.outageErrorCode = 'network_timeout';
   form.submitResponses(2);
   await jest.advanceTimersByTimeAsync(60_000);
@@ -139,7 +139,7 @@ it('catches up after an outage', async () => {
 it('launches with the stored count while the server does not reply', async () => {
   const { harness, form, server } = await setUpAlerts();
   form.submitResponses(5);
-  await form.turnOn('alerts');
+  await form.turnOnToggle('alerts');
   server.holdReplies();
 
   await harness.relaunchApp();
@@ -150,9 +150,9 @@ it('launches with the stored count while the server does not reply', async () =>
 it('enables the background poll only while a form is registered', async () => {
   const { harness, form, system } = await setUpAlerts();
 
-  await form.turnOn('alerts');
+  await form.turnOnToggle('alerts');
   expect(system.isBackgroundPollEnabled).toBe(true);
-  await form.turnOff('alerts');
+  await form.turnOffToggle('alerts');
   await harness.waitForPoll();
   expect(system.isBackgroundPollEnabled).toBe(false);
 });

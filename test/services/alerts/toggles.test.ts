@@ -9,7 +9,7 @@ describe('permission', () => {
       const { harness, form, server, system } = await setUpAlerts();
       system.permission = 'denied';
 
-      await form.turnOn(name);
+      await form.turnOnToggle(name);
       await harness.waitForPoll();
 
       expect(server.calls).toEqual([]);
@@ -20,7 +20,7 @@ describe('permission', () => {
   it('notices on resume that it was granted in the system settings', async () => {
     const { harness, form, system } = await setUpAlerts();
     system.permission = 'denied';
-    await form.turnOn('alerts');
+    await form.turnOnToggle('alerts');
 
     await harness.setConnection({ isForeground: false });
     system.permission = 'granted';
@@ -33,7 +33,7 @@ describe('permission', () => {
     'unregisters when it reverts to %s',
     async (permission) => {
       const { harness, form, server, system } = await setUpAlerts();
-      await form.turnOn('alerts');
+      await form.turnOnToggle('alerts');
 
       system.permission = permission;
       await harness.relaunchApp();
@@ -50,17 +50,17 @@ describe('registration', () => {
     const { form, server } = await setUpAlerts();
     server.formErrorCodes.set(form.formId, 'forbidden');
 
-    await expect(form.turnOn('alerts')).rejects.toMatchObject({ code: 'forbidden' });
+    await expect(form.turnOnToggle('alerts')).rejects.toMatchObject({ code: 'forbidden' });
 
     expect(hasToggleOn(form.getSettings())).toBe(false);
   });
 
   it('stays while the other toggle is on', async () => {
     const { harness, form, server } = await setUpAlerts();
-    await form.turnOn('alerts');
-    await form.turnOn('liveCount');
+    await form.turnOnToggle('alerts');
+    await form.turnOnToggle('liveCount');
 
-    await form.turnOff('alerts');
+    await form.turnOffToggle('alerts');
     await harness.waitForPoll();
 
     expect(server.registrations.size).toBe(1);
@@ -68,9 +68,9 @@ describe('registration', () => {
 
   it('stays when one toggle turns off while the other is turning on', async () => {
     const { harness, form, server } = await setUpAlerts();
-    await form.turnOn('liveCount');
+    await form.turnOnToggle('liveCount');
 
-    await Promise.all([form.turnOn('alerts'), form.turnOff('liveCount')]);
+    await Promise.all([form.turnOnToggle('alerts'), form.turnOffToggle('liveCount')]);
     await harness.waitForPoll();
 
     expect(server.registrations.size).toBe(1);
@@ -78,10 +78,10 @@ describe('registration', () => {
 
   it('is deleted after a relaunch when its toggle was turned off offline', async () => {
     const { harness, form, server } = await setUpAlerts();
-    await form.turnOn('alerts');
+    await form.turnOnToggle('alerts');
     server.outageErrorCode = 'network_unreachable';
     await harness.setConnection({ isOnline: false });
-    await form.turnOff('alerts');
+    await form.turnOffToggle('alerts');
 
     server.outageErrorCode = null;
     await harness.relaunchApp();
@@ -91,12 +91,12 @@ describe('registration', () => {
 
   it('turns off without waiting for a poll in flight', async () => {
     const { harness, form, server } = await setUpAlerts();
-    await form.turnOn('alerts');
+    await form.turnOnToggle('alerts');
     const deliverReplies = server.holdReplies();
     form.submitResponses();
     await harness.waitForPoll();
 
-    await form.turnOff('alerts');
+    await form.turnOffToggle('alerts');
     deliverReplies();
     await harness.waitForPoll();
 
@@ -107,7 +107,7 @@ describe('registration', () => {
   it('is deleted by a later poll when its reply was lost', async () => {
     const { harness, form, server } = await setUpAlerts();
     server.beforeReply = () => Promise.reject(new ApiError('network_timeout', 'lost reply'));
-    await expect(form.turnOn('alerts')).rejects.toThrow('lost reply');
+    await expect(form.turnOnToggle('alerts')).rejects.toThrow('lost reply');
 
     server.beforeReply = null;
     harness.alerts.watchForm(form.localId);
@@ -118,7 +118,7 @@ describe('registration', () => {
 
   it('is restored after an expired session reconnects', async () => {
     const { harness, form, server } = await setUpAlerts();
-    await form.turnOn('alerts');
+    await form.turnOnToggle('alerts');
     form.submitResponses(2);
     await harness.waitForPoll();
     await harness.setConnection({ isSessionExpired: true });
@@ -133,7 +133,7 @@ describe('registration', () => {
 
   it('is not requested again after the server refused to restore it', async () => {
     const { harness, form, server } = await setUpAlerts();
-    await form.turnOn('liveCount');
+    await form.turnOnToggle('liveCount');
     server.registrations.clear();
     server.formErrorCodes.set(form.formId, 'not_found');
 
@@ -148,8 +148,8 @@ describe('removing a form', () => {
   it('ends its live count and deletes its registration', async () => {
     const { harness, form, server } = await setUpAlerts();
     const otherForm = await harness.addForm('Feedback');
-    await form.turnOn('liveCount');
-    await otherForm.turnOn('liveCount');
+    await form.turnOnToggle('liveCount');
+    await otherForm.turnOnToggle('liveCount');
 
     await harness.forms.removeForm(form.localId);
     await harness.waitForPoll();
@@ -163,8 +163,8 @@ describe('removing a form', () => {
 describe('close', () => {
   it('clears the lock screen and the background poll with no request', async () => {
     const { harness, form, server, system } = await setUpAlerts();
-    await form.turnOn('alerts');
-    await form.turnOn('liveCount');
+    await form.turnOnToggle('alerts');
+    await form.turnOnToggle('liveCount');
     form.submitResponses();
     await harness.waitForPoll();
     server.calls.length = 0;
@@ -182,8 +182,8 @@ describe('close', () => {
 
   it('leaves the toggles off at the next sign-in', async () => {
     const { harness, form } = await setUpAlerts();
-    await form.turnOn('alerts');
-    await form.turnOn('liveCount');
+    await form.turnOnToggle('alerts');
+    await form.turnOnToggle('liveCount');
 
     await harness.alerts.close();
     await harness.relaunchApp();
@@ -194,7 +194,7 @@ describe('close', () => {
   it('cancels a live count whose registration is in flight', async () => {
     const { harness, form, server } = await setUpAlerts();
     const deliverReplies = server.holdReplies();
-    const turningOn = form.turnOn('liveCount');
+    const turningOn = form.turnOnToggle('liveCount');
 
     await harness.alerts.close();
     deliverReplies();

@@ -1,5 +1,6 @@
 import type { ReceivedCount } from '../../../src/domain/alerts/registration';
-import { ApiError, type ApiErrorCode } from '../../../src/lib/api/ApiError';
+import type { ApiErrorCode } from '../../../src/domain/errorCodes';
+import { ApiError } from '../../../src/lib/api/ApiError';
 import type { CountReport, CountsApi } from '../../../src/lib/api/countsApi';
 
 /** The server's count routes for one installation, with no delay between a submit and its check. */

@@ -58,8 +58,10 @@ async function createAlertsHarness(deviceOptions?: { keepsAppRunning: boolean })
       return {
         localId,
         formId,
-        turnOn: (toggleName: ToggleName) => harness.alerts.setToggle(localId, toggleName, true),
-        turnOff: (toggleName: ToggleName) => harness.alerts.setToggle(localId, toggleName, false),
+        turnOnToggle: (toggleName: ToggleName) =>
+          harness.alerts.setToggle(localId, toggleName, true),
+        turnOffToggle: (toggleName: ToggleName) =>
+          harness.alerts.setToggle(localId, toggleName, false),
         submitResponses: (responseCount = 1) => server.submitResponses(formId, responseCount),
         getTotal: () => harness.alerts.countStore.getState().get(localId)?.total,
         getSettings: () => harness.alerts.settingsStore.getState().get(localId),

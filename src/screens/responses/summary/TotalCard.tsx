@@ -10,13 +10,13 @@ import { Text } from '../../../components/Text';
 import { SPACING } from '../../../config/layout';
 import { useFormLocalId } from '../../../context/FormContext';
 import type { ResponseSummary } from '../../../domain/responses/summarizeResponses';
-import { useFormCount } from '../../../hooks/alerts/useFormCount';
 import { useIsTablet } from '../../../hooks/useIsTablet';
 import { TimelineChart } from '../charts/TimelineChart';
 import { formatScore } from '../labels';
 
 export function TotalCard({ summary }: { summary: ResponseSummary }): ReactElement {
   const { t } = useTranslation();
+  const localId = useFormLocalId();
   const isTablet = useIsTablet();
   const { total, scores, timeline } = summary;
   return (
@@ -38,18 +38,13 @@ export function TotalCard({ summary }: { summary: ResponseSummary }): ReactEleme
             </Text>
           </View>
         )}
-        <FormLiveChip />
+        <LiveChip localId={localId} />
       </View>
       <View style={isTablet && styles.wideTimeline}>
         <TimelineChart timeline={timeline} />
       </View>
     </GradientCard>
   );
-}
-
-/** Apart from the card, because the count's `checkedAt` changes every few seconds. */
-function FormLiveChip(): ReactElement {
-  return <LiveChip checkedAt={useFormCount(useFormLocalId())?.checkedAt} />;
 }
 
 const styles = StyleSheet.create({
