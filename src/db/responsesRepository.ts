@@ -1,4 +1,4 @@
-import type { FormResponse } from '../domain/forms/types';
+import type { CompactResponse } from '../domain/responses/compactResponse';
 import type { SqlConnection } from './database';
 
 const PAGE_SIZE = 500;
@@ -8,7 +8,7 @@ export async function selectResponsePage(
   connection: SqlConnection,
   localId: string,
   afterResponseId: string,
-): Promise<FormResponse[]> {
+): Promise<CompactResponse[]> {
   const rows = await connection.getAllAsync<{ responseJson: string }>(
     `SELECT response_json AS responseJson FROM responses
      WHERE local_id = ? AND response_id > ? ORDER BY response_id LIMIT ?`,
@@ -21,7 +21,7 @@ export async function selectResponsePage(
 export async function replaceResponses(
   connection: SqlConnection,
   localId: string,
-  responses: readonly FormResponse[],
+  responses: readonly CompactResponse[],
 ): Promise<void> {
   await connection.runAsync(
     `REPLACE INTO responses (local_id, response_id, response_json)

@@ -1,6 +1,7 @@
 import { mapValues } from 'es-toolkit';
 
 import type { Answer, FormResponse, Grading } from '../../src/domain/forms/types';
+import { toCompactResponse } from '../../src/domain/responses/compactResponse';
 
 const FIRST_SUBMITTED_AT = Date.UTC(2027, 0, 4, 9);
 const MINUTE_MS = 60_000;
@@ -32,6 +33,10 @@ export function buildResponse(
 
 export function buildResponses(...answerSets: Parameters<typeof buildResponse>[1][]) {
   return answerSets.map((answers, index) => buildResponse(index + 1, answers));
+}
+
+export function buildCompactResponses(...answerSets: Parameters<typeof buildResponses>) {
+  return buildResponses(...answerSets).map(toCompactResponse);
 }
 
 export function buildAnswerKey(pointValue: number, ...values: string[]): Grading {

@@ -4,24 +4,25 @@ import Papa from 'papaparse';
 import { buildFileName } from '../fileName';
 import { isQuizForm } from '../forms/questions';
 import type { Form, FormResponse } from '../forms/types';
-import { getAnswerValues } from './answerValues';
+import { type CompactResponse, getAnswerValues } from './compactResponse';
 import { getScore } from './marks';
 import { getSubmittedAt, sortOldestFirst } from './responseOrder';
 import { listResponseQuestions, type ResponseQuestion } from './responseQuestions';
 
 /** Google omits `items` from a form that has none. */
 type ExportedForm = Omit<Form, 'items'> & Partial<Pick<Form, 'items'>>;
+type ExportedResponse = FormResponse | CompactResponse;
 
 interface Column {
   header: string;
-  getCell(response: FormResponse): string;
+  getCell(response: ExportedResponse): string;
 }
 
 const FORMULA_PREFIX = /^(\s*[=+\-@＝＋－＠]|[\t\r])/;
 const NEGATIVE_NUMBER = /^-\d+([.,]\d+)*$/;
 
 /** The text of the CSV file, with its byte order mark. */
-export function buildCsv(form: ExportedForm, responses: readonly FormResponse[]): string {
+export function buildCsv(form: ExportedForm, responses: readonly ExportedResponse[]): string {
   const columns = listColumns({ ...form, items: form.items ?? [] }, responses);
   const headerRow = columns.map((column) => escapeFormula(column.header));
   const rows = sortOldestFirst(responses).map((response) =>
@@ -34,7 +35,7 @@ export function buildCsvFileName(title: string | undefined, exportedAt: number):
   return buildFileName(title, `-responses-${lightFormat(exportedAt, 'yyyy-MM-dd')}.csv`);
 }
 
-function listColumns(form: Form, responses: readonly FormResponse[]): Column[] {
+function listColumns(form: Form, responses: readonly ExportedResponse[]): Column[] {
   const columns: Column[] = [
     { header: 'Timestamp', getCell: (response) => formatISO9075(getSubmittedAt(response)) },
   ];
@@ -52,7 +53,10 @@ function createQuestionColumn(question: ResponseQuestion): Column {
   const { questionId } = question;
   return {
     header: getHeader(question),
-    getCell: (response) => getAnswerValues(response.answers?.[questionId]).join('; '),
+    getCell(response) {
+      const answer = response.answers?.[questionId] ?? [];
+      return (Array.isArray(answer) ? answer : getAnswerValues(answer)).join('; ');
+    },
   };
 }
 

@@ -1,10 +1,11 @@
 import { getTotalPoints, isQuizForm } from '../forms/questions';
-import type { Answer, Form, FormResponse, Grading } from '../forms/types';
+import type { Form, Question } from '../forms/types';
+import type { CompactResponse, ResponseMetadata } from './compactResponse';
 
 export type Mark = 'correct' | 'partial' | 'incorrect' | 'unmarked' | 'skipped';
 
 /** Google omits a total of 0. */
-export function getScore(response: FormResponse): number {
+export function getScore(response: ResponseMetadata): number {
   return response.totalScore ?? 0;
 }
 
@@ -15,22 +16,23 @@ export function getMaxScore(form: Form): number | null {
 }
 
 /** Follows Google's grade, which the owner can override. `null` for a question that has no marks. */
-export function getMark(grading: Grading | undefined, answer: Answer | undefined): Mark | null {
+export function getMark({ questionId, grading }: Question, response: CompactResponse): Mark | null {
   const pointValue = grading?.pointValue ?? 0;
   const hasAnswerKey = Boolean(grading?.correctAnswers?.answers?.length);
   if (pointValue === 0 && !hasAnswerKey) {
     return null;
   }
-  if (!answer) {
-    return 'skipped';
-  }
-  if (answer.grade?.correct) {
+  const grade = response.grades[questionId];
+  if (grade?.correct) {
     return 'correct';
   }
-  const score = answer.grade?.score ?? 0;
+  const score = grade?.score ?? 0;
   if (score > 0) {
     return score < pointValue ? 'partial' : 'correct';
   }
+  if (!response.answers[questionId]) {
+    return 'skipped';
+  }
   // A wrong answer and one that awaits marking both have `grade: {}`; only the key tells them apart.
-  return hasAnswerKey && answer.grade ? 'incorrect' : 'unmarked';
+  return hasAnswerKey && grade ? 'incorrect' : 'unmarked';
 }

@@ -1,6 +1,6 @@
 import { mean, median, range } from 'es-toolkit';
 
-import type { FormResponse } from '../forms/types';
+import type { ResponseMetadata } from './compactResponse';
 import { getScore } from './marks';
 import { getPercent } from './percent';
 import type { AnswerTally } from './tallyAnswers';
@@ -28,7 +28,7 @@ const MOST_MISSED_COUNT = 3;
 
 /** `responses` must not be empty. */
 export function summarizeScores(
-  responses: readonly FormResponse[],
+  responses: readonly ResponseMetadata[],
   maxScore: number,
 ): ScoreSummary {
   const scores = responses.map(getScore);

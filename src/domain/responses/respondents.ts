@@ -1,11 +1,10 @@
-import type { FormResponse } from '../forms/types';
+import type { CompactResponse } from './compactResponse';
 import { createSearchMatcher } from '../text';
-import { getAnswerValues } from './answerValues';
 import { getScore } from './marks';
 import type { ResponseQuestion } from './responseQuestions';
 
 export interface Respondent {
-  response: FormResponse;
+  response: CompactResponse;
   /** The index of `response` among all responses, oldest first. */
   index: number;
   /** The e-mail address, or else the first short-text answer. */
@@ -20,7 +19,7 @@ const NAME_COLLATOR = new Intl.Collator(undefined, { numeric: true, sensitivity:
 /** `responses` must be sorted oldest first. */
 export function listRespondents(
   questions: readonly ResponseQuestion[],
-  responses: readonly FormResponse[],
+  responses: readonly CompactResponse[],
 ): Respondent[] {
   const shortTextQuestions = questions.filter(({ type }) => type === 'shortText');
   return responses.map((response, index) => {
@@ -85,9 +84,12 @@ function compareNames(left: Respondent, right: Respondent): number {
   return NAME_COLLATOR.compare(left.name, right.name);
 }
 
-function findFirstAnswer(questions: readonly ResponseQuestion[], response: FormResponse): string {
+function findFirstAnswer(
+  questions: readonly ResponseQuestion[],
+  response: CompactResponse,
+): string {
   for (const { questionId } of questions) {
-    const text = getAnswerValues(response.answers?.[questionId])[0]?.trim();
+    const text = response.answers[questionId]?.[0]?.trim();
     if (text) {
       return text;
     }

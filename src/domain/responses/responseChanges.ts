@@ -1,22 +1,21 @@
 import { isEqual } from 'es-toolkit';
 
 import type { FormCount } from '../alerts/formCount';
-import type { FormResponse } from '../forms/types';
+import type { CompactResponse } from './compactResponse';
 
 /**
  * An edit moves `lastSubmittedTime`, so answer texts need no comparison, which would dominate a
  * refresh. Regrading does not move it.
  */
-export function isSameResponse(cached: FormResponse | undefined, fetched: FormResponse): boolean {
-  const cachedAnswers = cached?.answers ?? {};
-  const fetchedAnswers = Object.entries(fetched.answers ?? {});
+export function isSameResponse(
+  cached: CompactResponse | undefined,
+  fetched: CompactResponse,
+): boolean {
   return (
     cached?.lastSubmittedTime === fetched.lastSubmittedTime &&
     cached.totalScore === fetched.totalScore &&
-    Object.keys(cachedAnswers).length === fetchedAnswers.length &&
-    fetchedAnswers.every(([questionId, { grade }]) =>
-      isEqual(cachedAnswers[questionId]?.grade, grade),
-    )
+    Object.keys(cached.answers).length === Object.keys(fetched.answers).length &&
+    isEqual(cached.grades, fetched.grades)
   );
 }
 
@@ -24,7 +23,10 @@ export function isSameResponse(cached: FormResponse | undefined, fetched: FormRe
  * How many more responses the cache holds than the server counted; negative if it holds fewer.
  * Responses that arrived after the count are no disagreement.
  */
-export function getTotalDifference(responses: readonly FormResponse[], count: FormCount): number {
+export function getTotalDifference(
+  responses: readonly CompactResponse[],
+  count: FormCount,
+): number {
   if (responses.length <= count.total) {
     return responses.length - count.total;
   }

@@ -1,12 +1,14 @@
-import type { FormResponse } from '../forms/types';
+import type { ResponseMetadata } from './compactResponse';
 
 /** Epoch milliseconds of the submission, or of its latest edit. */
-export function getSubmittedAt(response: FormResponse): number {
+export function getSubmittedAt(response: ResponseMetadata): number {
   return Date.parse(response.lastSubmittedTime);
 }
 
 /** Google's timestamps vary in their number of decimals, so they do not sort as text. */
-export function sortOldestFirst(responses: readonly FormResponse[]): FormResponse[] {
+export function sortOldestFirst<Response extends ResponseMetadata>(
+  responses: readonly Response[],
+): Response[] {
   return responses
     .map((response) => ({ response, submittedAt: getSubmittedAt(response) }))
     .sort(

@@ -1,6 +1,7 @@
 import { getItemType, type ItemType } from '../forms/itemTypes';
 import { getQuestions } from '../forms/questions';
 import type { ChoiceOption, Form, FormResponse, Question } from '../forms/types';
+import type { CompactResponse } from './compactResponse';
 
 /** Anything that has its own answer: a question, a grid row, or a question since deleted. */
 export interface ResponseQuestion extends Question {
@@ -13,7 +14,7 @@ export interface ResponseQuestion extends Question {
 /** The form's questions in order, then the deleted ones that `responses` have answers to. */
 export function listResponseQuestions(
   form: Form,
-  responses: readonly FormResponse[],
+  responses: readonly (FormResponse | CompactResponse)[],
 ): ResponseQuestion[] {
   const questions = listFormQuestions(form);
   const deletedQuestions = listDeletedQuestionIds(questions, responses).map(
@@ -35,7 +36,7 @@ function listFormQuestions(form: Form): ResponseQuestion[] {
 
 function listDeletedQuestionIds(
   questions: readonly ResponseQuestion[],
-  responses: readonly FormResponse[],
+  responses: readonly (FormResponse | CompactResponse)[],
 ): string[] {
   const currentIds = new Set(questions.map(({ questionId }) => questionId));
   const deletedIds = new Set<string>();

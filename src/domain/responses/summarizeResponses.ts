@@ -1,4 +1,5 @@
-import type { Form, FormResponse } from '../forms/types';
+import type { Form } from '../forms/types';
+import type { CompactResponse } from './compactResponse';
 import { getMaxScore } from './marks';
 import { listMostMissed, type ScoreSummary, summarizeScores } from './quizInsights';
 import { listResponseQuestions } from './responseQuestions';
@@ -18,7 +19,7 @@ export interface ResponseSummary {
 /** `responses` must be sorted oldest first, and not empty. */
 export function summarizeResponses(
   form: Form,
-  responses: readonly FormResponse[],
+  responses: readonly CompactResponse[],
 ): ResponseSummary {
   const tallies = tallyAnswers(listResponseQuestions(form, responses), responses);
   const maxScore = getMaxScore(form);

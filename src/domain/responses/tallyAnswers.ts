@@ -1,7 +1,6 @@
 import { range } from 'es-toolkit';
 
-import type { Answer, FormResponse, Grading } from '../forms/types';
-import { getAnswerValues } from './answerValues';
+import type { CompactResponse } from './compactResponse';
 import { getMark } from './marks';
 import type { ResponseQuestion } from './responseQuestions';
 
@@ -16,7 +15,7 @@ export interface AnswerTally {
   /** Whether a value that is not offered is a written answer, such as the text of "Other". */
   acceptsText: boolean;
   /** The responses that have a written answer, in the order given. */
-  textResponses: FormResponse[];
+  textResponses: CompactResponse[];
   markedCount: number;
   correctCount: number;
 }
@@ -24,28 +23,24 @@ export interface AnswerTally {
 /** Reads each response once, since visiting all of them per question is several times slower. */
 export function tallyAnswers(
   questions: readonly ResponseQuestion[],
-  responses: readonly FormResponse[],
+  responses: readonly CompactResponse[],
 ): AnswerTally[] {
-  const entries = questions.map((question) => {
-    const { questionId, grading } = question;
-    return { questionId, grading, tally: createTally(question) };
-  });
+  const tallies = questions.map(createTally);
   for (const response of responses) {
-    for (const { questionId, grading, tally } of entries) {
-      const answer = response.answers?.[questionId];
-      const values = getAnswerValues(answer);
-      if (values.length > 0) {
+    for (const tally of tallies) {
+      const values = response.answers[tally.question.questionId];
+      if (values) {
         addValues(tally, values, response);
-        addMark(tally, grading, answer);
+        addMark(tally, response);
       }
     }
   }
-  return entries.map(({ tally }) => tally);
+  return tallies;
 }
 
 /** The written part of the answer that `response` gave. */
-export function getWrittenValues(tally: AnswerTally, response: FormResponse): string[] {
-  const values = getAnswerValues(response.answers?.[tally.question.questionId]);
+export function getWrittenValues(tally: AnswerTally, response: CompactResponse): string[] {
+  const values = response.answers[tally.question.questionId] ?? [];
   return values.filter((value) => !tally.countByValue.has(value));
 }
 
@@ -74,7 +69,7 @@ export function listOfferedValues(question: ResponseQuestion): string[] {
   return options.flatMap(({ value, isOther }) => (value && !isOther ? value : []));
 }
 
-function addValues(tally: AnswerTally, values: readonly string[], response: FormResponse): void {
+function addValues(tally: AnswerTally, values: readonly string[], response: CompactResponse): void {
   let hasText = false;
   for (const value of values) {
     const count = tally.countByValue.get(value);
@@ -90,12 +85,8 @@ function addValues(tally: AnswerTally, values: readonly string[], response: Form
   }
 }
 
-function addMark(
-  tally: AnswerTally,
-  grading: Grading | undefined,
-  answer: Answer | undefined,
-): void {
-  const mark = getMark(grading, answer);
+function addMark(tally: AnswerTally, response: CompactResponse): void {
+  const mark = getMark(tally.question, response);
   if (mark !== null && mark !== 'unmarked') {
     tally.markedCount += 1;
     tally.correctCount += mark === 'correct' ? 1 : 0;

@@ -10,7 +10,7 @@ import {
   sub,
 } from 'date-fns';
 
-import type { FormResponse } from '../forms/types';
+import type { ResponseMetadata } from './compactResponse';
 
 export type TimelineUnit = 'minute' | 'tenMinutes' | 'hour' | 'day' | 'week' | 'month' | 'year';
 
@@ -52,7 +52,7 @@ const RESOLUTIONS: readonly Resolution[] = [
 ];
 
 /** Counts first submissions, in the finest unit that fits. `responses` must not be empty. */
-export function buildTimeline(responses: readonly FormResponse[]): Timeline {
+export function buildTimeline(responses: readonly ResponseMetadata[]): Timeline {
   const times = responses.map((response) => Date.parse(response.createTime));
   const firstTime = times.reduce((left, right) => Math.min(left, right));
   const lastTime = times.reduce((left, right) => Math.max(left, right));

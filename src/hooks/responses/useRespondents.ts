@@ -1,6 +1,6 @@
 import { useMemo } from 'react';
 
-import type { FormResponse } from '../../domain/forms/types';
+import type { CompactResponse } from '../../domain/responses/compactResponse';
 import { getMaxScore } from '../../domain/responses/marks';
 import { listRespondents, type Respondent } from '../../domain/responses/respondents';
 import {
@@ -15,7 +15,7 @@ export interface Respondents {
   maxScore: number | null;
 }
 
-export function useRespondents(responses: readonly FormResponse[]): Respondents {
+export function useRespondents(responses: readonly CompactResponse[]): Respondents {
   const form = useAnsweredForm();
   return useMemo(() => {
     const questions = listResponseQuestions(form, responses);

@@ -1,5 +1,5 @@
-import { useFocusEffect } from '@react-navigation/native';
-import { useCallback, useEffect } from 'react';
+import { useNavigationState, useRoute } from '@react-navigation/native';
+import { useEffect } from 'react';
 import { useStore } from 'zustand';
 
 import { useAccountServices } from '../../context/AccountContext';
@@ -13,15 +13,19 @@ import { useFormState } from '../forms/useFormState';
 import { useConnection } from '../useConnection';
 
 /**
- * The open form's cached responses, kept live while the calling screen is focused. `focusScope` is
- * downloaded on focus, on reconnect and on return to the app.
+ * The open form's cached responses, kept live while the calling screen is its navigator's current
+ * route. `initialScope` is downloaded when it becomes so, on reconnect and on return to the app.
  */
-export function useResponses(focusScope: DownloadScope): ResponsesState {
+export function useResponses(initialScope: DownloadScope): ResponsesState {
   const { responses } = useAccountServices();
   const localId = useFormLocalId();
   const connection = useConnection();
   const existsAtGoogle = useFormState((state) => state.formId !== null);
-  const canDownload = existsAtGoogle && connection.isForeground && canReachServer(connection);
+  const { key } = useRoute();
+  // Unlike focus, this stays true under a pushed screen, so going back repeats no full download.
+  const isCurrentRoute = useNavigationState(({ routes, index }) => routes[index]?.key === key);
+  const canDownload =
+    isCurrentRoute && existsAtGoogle && connection.isForeground && canReachServer(connection);
   const count = useFormCount(localId);
 
   useCountWatch(localId);
@@ -31,11 +35,9 @@ export function useResponses(focusScope: DownloadScope): ResponsesState {
       responses.reportCount(localId, count);
     }
   }, [responses, localId, count]);
-  useFocusEffect(
-    useCallback(
-      () => (canDownload ? responses.watchResponses(localId, focusScope) : undefined),
-      [responses, localId, focusScope, canDownload],
-    ),
+  useEffect(
+    () => (canDownload ? responses.watchResponses(localId, initialScope) : undefined),
+    [responses, localId, initialScope, canDownload],
   );
 
   return useStore(responses.getStore(localId));

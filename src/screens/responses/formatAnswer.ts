@@ -1,7 +1,7 @@
 import { format, isValid, parse } from 'date-fns';
 
 import { parseDateTimeAnswer } from '../../domain/forms/itemEdits/dateTimeAnswers';
-import type { FormResponse } from '../../domain/forms/types';
+import type { CompactResponse } from '../../domain/responses/compactResponse';
 import type { ResponseQuestion } from '../../domain/responses/responseQuestions';
 import {
   type AnswerTally,
@@ -26,11 +26,11 @@ export function formatAnswer(question: ResponseQuestion, value: string): string 
     case 'rating':
       return formatScaleAnswer(value, listOfferedValues(question));
     default:
-      return value;
+      return value.trim();
   }
 }
 
-export function formatWrittenAnswer(tally: AnswerTally, response: FormResponse): string {
+export function formatWrittenAnswer(tally: AnswerTally, response: CompactResponse): string {
   return getWrittenValues(tally, response)
     .map((value) => formatAnswer(tally.question, value))
     .join('\n');

@@ -19,7 +19,7 @@ export class DownloadScheduler {
   constructor(private readonly formResponses: FormResponses) {}
 
   /** Downloads `initialScope`, then follows the count until the result is called. */
-  watch(initialScope: DownloadScope): () => void {
+  watchCount(initialScope: DownloadScope): () => void {
     this.watcherCount += 1;
     this.failedAttemptCount = 0;
     this.requestDownload(initialScope);

@@ -6,17 +6,17 @@ import {
   selectResponseCursor,
   selectResponsePage,
 } from '../../db/responsesRepository';
-import type { FormResponse } from '../../domain/forms/types';
+import type { CompactResponse } from '../../domain/responses/compactResponse';
 import { isSameResponse } from '../../domain/responses/responseChanges';
 import { sortOldestFirst } from '../../domain/responses/responseOrder';
 
 /** One form's responses in SQLite, with a copy in memory that changes only after a commit. */
 export class ResponseCache {
   /** Oldest first. The array is replaced only when its content changes. */
-  responses: readonly FormResponse[] = [];
+  responses: readonly CompactResponse[] = [];
   /** Every response submitted before this time is cached; `null` until a download has finished. */
   cursor: number | null = null;
-  private readonly responsesById = new Map<string, FormResponse>();
+  private readonly responsesById = new Map<string, CompactResponse>();
 
   private constructor(
     private readonly database: Database,
@@ -43,7 +43,7 @@ export class ResponseCache {
   }
 
   /** Writes the responses of `page` that are new or changed. */
-  async savePage(page: readonly FormResponse[]): Promise<void> {
+  async savePage(page: readonly CompactResponse[]): Promise<void> {
     const changedResponses = page.filter(
       (response) => !isSameResponse(this.responsesById.get(response.responseId), response),
     );

@@ -1,5 +1,6 @@
 import { retry } from 'es-toolkit';
 
+import { toCompactResponse } from '../../domain/responses/compactResponse';
 import { getSubmittedAt } from '../../domain/responses/responseOrder';
 import type { ApiClient } from '../../lib/api/apiClient';
 import { hasErrorCode } from '../../lib/api/ApiError';
@@ -45,7 +46,7 @@ export async function downloadResponses(options: DownloadOptions): Promise<void>
     if (signal.aborted) {
       return;
     }
-    await cache.savePage(page.responses);
+    await cache.savePage(page.responses.map(toCompactResponse));
     if (signal.aborted) {
       return;
     }

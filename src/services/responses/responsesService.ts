@@ -1,12 +1,12 @@
-import { noop } from 'es-toolkit';
-import type { StoreApi } from 'zustand/vanilla';
+import { memoize, noop } from 'es-toolkit';
+import { createStore, type StoreApi } from 'zustand/vanilla';
 
 import { deleteAccountResponses } from '../../db/responsesRepository';
 import type { FormCount } from '../../domain/alerts/formCount';
 import type { DownloadScope } from './downloadResponses';
 import { DownloadScheduler } from './DownloadScheduler';
 import { FormResponses, type FormResponsesDependencies } from './FormResponses';
-import type { ResponsesState } from './responsesState';
+import { CLOSED_STATE, type ResponsesState } from './responsesState';
 
 export interface ResponsesService {
   getStore(localId: string): StoreApi<ResponsesState>;
@@ -21,8 +21,10 @@ export interface ResponsesService {
   close(): Promise<void>;
 }
 
-interface FormEntry {
-  formResponses: FormResponses;
+/** Exists while at least one screen shows the form's responses. */
+interface OpenForm {
+  screenCount: number;
+  responses: FormResponses;
   scheduler: DownloadScheduler;
 }
 
@@ -30,28 +32,39 @@ export function createResponsesService(
   dependencies: FormResponsesDependencies & { accountSub: string },
 ): ResponsesService {
   const { accountSub, database } = dependencies;
-  const entriesByLocalId = new Map<string, FormEntry>();
+  const getStore = memoize((_localId: string) => createStore(() => CLOSED_STATE));
+  const openForms = new Map<string, OpenForm>();
   let isClosed = false;
 
-  function getEntry(localId: string): FormEntry {
-    let entry = entriesByLocalId.get(localId);
-    if (!entry) {
-      const formResponses = new FormResponses(dependencies, localId);
-      entry = { formResponses, scheduler: new DownloadScheduler(formResponses) };
-      entriesByLocalId.set(localId, entry);
-    }
-    return entry;
+  function createOpenForm(localId: string): OpenForm {
+    const responses = new FormResponses(dependencies, localId, getStore(localId));
+    responses.open();
+    return { screenCount: 0, responses, scheduler: new DownloadScheduler(responses) };
+  }
+
+  function openResponses(localId: string): () => void {
+    const openForm = openForms.get(localId) ?? createOpenForm(localId);
+    openForms.set(localId, openForm);
+    openForm.screenCount += 1;
+    return () => {
+      openForm.screenCount -= 1;
+      if (openForm.screenCount === 0) {
+        openForm.responses.close();
+        openForms.delete(localId);
+      }
+    };
   }
 
   return {
-    getStore: (localId) => getEntry(localId).formResponses.store,
-    openResponses: (localId) => (isClosed ? noop : getEntry(localId).formResponses.open()),
-    watchResponses: (localId, initialScope) => getEntry(localId).scheduler.watch(initialScope),
-    reportCount: (localId, count) => getEntry(localId).scheduler.reportCount(count),
-    refreshResponses: (localId) => getEntry(localId).formResponses.download('all'),
+    getStore,
+    openResponses: (localId) => (isClosed ? noop : openResponses(localId)),
+    watchResponses: (localId, initialScope) =>
+      openForms.get(localId)?.scheduler.watchCount(initialScope) ?? noop,
+    reportCount: (localId, count) => openForms.get(localId)?.scheduler.reportCount(count),
+    refreshResponses: async (localId) => openForms.get(localId)?.responses.download('all'),
     async close() {
       isClosed = true;
-      entriesByLocalId.forEach(({ formResponses }) => formResponses.close());
+      openForms.forEach(({ responses }) => responses.close());
       // Transactions run in call order, so this one follows any write that has already started.
       await database.runTransaction((connection) => deleteAccountResponses(connection, accountSub));
     },

@@ -1,11 +1,11 @@
-import type { FormResponse } from '../../domain/forms/types';
-import type { AppErrorCode } from '../../lib/getErrorCode';
+import type { AppErrorCode } from '../../domain/errorCodes';
+import type { CompactResponse } from '../../domain/responses/compactResponse';
 
 export interface ResponsesState {
   /** Whether `responses` has been read from SQLite. */
   isLoaded: boolean;
   /** Oldest first. */
-  responses: readonly FormResponse[];
+  responses: readonly CompactResponse[];
   /** Whether a download of all responses has ever finished. */
   isComplete: boolean;
   /** Whether the latest download since opening has finished without an error. */

@@ -2,6 +2,7 @@ import Papa from 'papaparse';
 
 import type { Form, FormResponse } from '../../../src/domain/forms/types';
 import { buildCsv } from '../../../src/domain/responses/buildCsv';
+import { toCompactResponse } from '../../../src/domain/responses/compactResponse';
 import {
   buildChoiceItem,
   buildForm,
@@ -33,6 +34,21 @@ it('starts with a byte order mark, and has a line per response after the header'
 
   expect(lines).toHaveLength(4);
   expect(lines[0]).toBe('\ufeffTimestamp,Name');
+});
+
+it('exports a cached response as it exports the downloaded one', () => {
+  const upload = { fileUploadAnswers: { answers: [{ fileName: 'essay.pdf' }] } };
+  const responses = [
+    buildResponse(
+      1,
+      { name: ['A', 'B'], upload },
+      { totalScore: 2, respondentEmail: 'guest@example.com' },
+    ),
+    buildResponse(2, {}, { answers: undefined }),
+  ];
+  const form = buildQuizForm({ items: TEXT_FORM.items });
+
+  expect(buildCsv(form, responses.map(toCompactResponse))).toBe(buildCsv(form, responses));
 });
 
 it('writes timestamps in local time', () => {

@@ -5,8 +5,8 @@ import { buildQuizForm, buildTextItem } from '../../support/formBuilders';
 import {
   buildAnswer,
   buildAnswerKey,
+  buildCompactResponses,
   buildResponse,
-  buildResponses,
 } from '../../support/responseBuilders';
 
 const WITH_KEY = buildAnswerKey(2, 'A');
@@ -29,9 +29,12 @@ it.each([
   ['some points given by the owner', 'partial', WITHOUT_KEY, buildAnswer('B', { score: 0.5 })],
   ['all points given against the key', 'correct', WITH_KEY, buildAnswer('B', { score: 2 })],
   ['a skipped question', 'skipped', WITH_KEY, undefined],
+  ['a blank answer that Google graded', 'skipped', WITH_KEY, buildAnswer([], {})],
   ['a question with no points and no key', null, {}, ZERO_SCORE_ANSWER],
 ])('marks %s as %s', (_description, expectedMark, grading, answer) => {
-  expect(getMark(grading, answer)).toBe(expectedMark);
+  const [response] = buildCompactResponses(answer && { question: answer });
+
+  expect(getMark({ questionId: 'question', grading }, response)).toBe(expectedMark);
 });
 
 it('counts the omitted score of 0 in the average, median and histogram', () => {
@@ -57,7 +60,8 @@ it('extends the histogram to a score above the maximum', () => {
 
 it('has no scores for a quiz without points', () => {
   expect(
-    summarizeResponses(buildQuizForm({ items: [buildTextItem()] }), buildResponses({})).scores,
+    summarizeResponses(buildQuizForm({ items: [buildTextItem()] }), buildCompactResponses({}))
+      .scores,
   ).toBeNull();
 });
 
@@ -68,7 +72,7 @@ it('ranks missed questions by their marked answers, ignoring skipped and unmarke
     ),
     buildTextItem({ questionId: 'essay', grading: WITHOUT_KEY }),
   ];
-  const responses = buildResponses(
+  const responses = buildCompactResponses(
     { easy: CORRECT_ANSWER, medium: CORRECT_ANSWER, hard: ZERO_SCORE_ANSWER },
     { medium: ZERO_SCORE_ANSWER, essay: ZERO_SCORE_ANSWER },
   );

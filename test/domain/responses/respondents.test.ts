@@ -1,3 +1,4 @@
+import { toCompactResponse } from '../../../src/domain/responses/compactResponse';
 import {
   findCurrentRespondent,
   listRespondents,
@@ -22,7 +23,7 @@ const RESPONSES = [
   buildResponse(2, { essay: 'Long text' }, { totalScore: 9 }),
   buildResponse(3, { name: 'Student 3' }, { respondentEmail: 'guest@example.com' }),
   buildResponse(4, { name: 'élève 9' }, { totalScore: 1 }),
-];
+].map(toCompactResponse);
 const RESPONDENTS = listRespondents(QUESTIONS, RESPONSES);
 
 it('names a respondent by e-mail, or else by the first short-text answer', () => {

@@ -9,15 +9,16 @@ import {
   buildForm,
   buildGridItem,
   buildQuestionItem,
+  buildTextItem,
 } from '../../support/formBuilders';
-import { buildAnswerKey, buildResponses } from '../../support/responseBuilders';
+import { buildAnswerKey, buildCompactResponses } from '../../support/responseBuilders';
 
 const questionId = 'question';
 const SCALE_ITEM = buildQuestionItem({ questionId, scaleQuestion: { low: 1, high: 3 } });
 
 /** `null` is a response that skipped the question. */
 function summarizeItem(item: Item, ...answers: (string | string[] | null)[]) {
-  const responses = buildResponses(
+  const responses = buildCompactResponses(
     ...answers.map((answer) => (answer === null ? undefined : { [questionId]: answer })),
   );
   return summarizeResponses(buildForm({ items: [item] }), responses).questions[0];
@@ -39,6 +40,10 @@ it('rounds to one decimal, and leaves out those who skipped the question', () =>
     answerCount: 3,
     optionCounts: [{ percent: 66.7 }, { percent: 33.3 }],
   });
+});
+
+it('counts an answer of only whitespace as skipped', () => {
+  expect(summarizeItem(buildTextItem({ questionId }), ' \n', 'Text').answerCount).toBe(1);
 });
 
 it('gives 0 percent and no average when nobody answered', () => {
@@ -84,7 +89,7 @@ it('charts two questions with the same title separately', () => {
 
   const { questions } = summarizeResponses(
     buildForm({ items }),
-    buildResponses({ first: 'A', second: 'B' }),
+    buildCompactResponses({ first: 'A', second: 'B' }),
   );
 
   expect(questions.map(({ optionCounts }) => optionCounts.map(({ count }) => count))).toEqual([
@@ -98,7 +103,7 @@ it('charts each grid row over the columns of the grid', () => {
     items: [buildGridItem({ rows: ['Food', 'Venue'], columns: ['Poor', 'Good'] })],
   });
 
-  const { questions } = summarizeResponses(form, buildResponses({ '1000000c': 'Good' }));
+  const { questions } = summarizeResponses(form, buildCompactResponses({ '1000000c': 'Good' }));
 
   expect(questions).toMatchObject([
     { chart: 'bars', answerCount: 1, optionCounts: [{ count: 0 }, { value: 'Good', count: 1 }] },
@@ -149,7 +154,7 @@ it('draws bars for a scale that has answers from when it was a text question', (
 it('lists the answers to a deleted question last', () => {
   const { questions } = summarizeResponses(
     buildForm({ items: [SCALE_ITEM] }),
-    buildResponses({ deleted: 'Kept' }),
+    buildCompactResponses({ deleted: 'Kept' }),
   );
 
   expect(questions).toMatchObject([

@@ -16,6 +16,7 @@ it.each<[Partial<Question>, string, string]>([
   [{ timeQuestion: { duration: true } }, '14:05', '14:05'],
   [{ scaleQuestion: { high: 5 } }, '0', '0 of 5'],
   [{ scaleQuestion: { high: 5 } }, '9', '9'],
+  [{ textQuestion: {} }, '\nTwo\nlines \n\n', 'Two\nlines'],
 ])('shows the %j answer %j as %j', (fields, value, expectedText) => {
   const [question] = listResponseQuestions(buildForm({ items: [buildQuestionItem(fields)] }), []);
 

@@ -1,8 +1,9 @@
 import { range } from 'es-toolkit';
 
+import { toCompactResponse } from '../../../src/domain/responses/compactResponse';
 import { hasMissingResponses } from '../../../src/services/responses/responsesState';
 import { buildAnswer, buildResponse } from '../../support/responseBuilders';
-import { advanceTime, createResponsesHarness, setUpFakeTimers } from './responsesHarness';
+import { advanceTime, createResponsesHarness, LOCAL_ID, setUpFakeTimers } from './responsesHarness';
 
 setUpFakeTimers();
 
@@ -29,9 +30,25 @@ it('shows every cached response after a relaunch, with no request', async () => 
 
   expect(relaunched.getState()).toMatchObject({
     isComplete: true,
-    responses: harness.server.responses,
+    responses: harness.server.responses.map(toCompactResponse),
   });
   expect(harness.server.downloads).toEqual(['all']);
+});
+
+it('stores a response of 30 short answers in under a third of its downloaded size', async () => {
+  const { server, connection, refreshResponses } = await createResponsesHarness();
+  const answers = Object.fromEntries(
+    range(10, 40).map((number) => [`1000a0${number}`, 'Prophase']),
+  );
+  server.responses = [buildResponse(1, answers)];
+
+  await refreshResponses();
+
+  const [{ storedLength }] = await connection.getAllAsync<{ storedLength: number }>(
+    'SELECT length(response_json) AS storedLength FROM responses',
+    [],
+  );
+  expect(storedLength).toBeLessThan(JSON.stringify(server.responses[0]).length / 3);
 });
 
 it('picks up edited, regraded and deleted responses on a refresh', async () => {
@@ -47,8 +64,8 @@ it('picks up edited, regraded and deleted responses on a refresh', async () => {
   const relaunched = await harness.startService();
   await advanceTime(0);
 
-  expect(harness.getState().responses).toEqual(server.responses);
-  expect(relaunched.getState().responses).toEqual(server.responses);
+  expect(harness.getState().responses).toEqual(server.responses.map(toCompactResponse));
+  expect(relaunched.getState().responses).toEqual(server.responses.map(toCompactResponse));
 });
 
 it('writes nothing when only the order of responses and answers differs', async () => {
@@ -157,6 +174,24 @@ it('frees the responses when the last screen closes', async () => {
   harness.closeResponses();
 
   expect(harness.getState()).toMatchObject({ isLoaded: false, responses: [] });
+});
+
+it('ignores the failure of a download that a closed screen started', async () => {
+  const harness = await createResponsesHarness(1);
+  await harness.refreshResponses();
+  harness.server.requestHooks = [
+    () => {
+      harness.closeResponses();
+      harness.service.openResponses(LOCAL_ID);
+      return 'google_unavailable';
+    },
+  ];
+
+  await harness.refreshResponses();
+  await advanceTime(0);
+
+  expect(harness.listCachedNumbers()).toEqual([1]);
+  expect(harness.getState().errorCode).toBeNull();
 });
 
 it('deletes the responses of the signed-out account only', async () => {

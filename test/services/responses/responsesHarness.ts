@@ -1,10 +1,10 @@
 import createClient from 'openapi-fetch';
 
 import { openDatabase } from '../../../src/db/database';
+import type { ApiErrorCode } from '../../../src/domain/errorCodes';
 import type { FormResponse } from '../../../src/domain/forms/types';
 import { getSubmittedAt } from '../../../src/domain/responses/responseOrder';
 import type { paths } from '../../../src/generated/api';
-import type { ApiErrorCode } from '../../../src/lib/api/ApiError';
 import type { FormState } from '../../../src/services/forms/types';
 import { createResponsesService } from '../../../src/services/responses/responsesService';
 import { buildForm } from '../../support/formBuilders';

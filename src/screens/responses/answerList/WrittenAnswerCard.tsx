@@ -42,10 +42,7 @@ export function WrittenAnswerCard({
             {name === text.trim() ? time : `${name} · ${time}`}
           </Text>
         </View>
-        <MarkChip
-          grading={question.grading}
-          answer={respondent.response.answers?.[question.questionId]}
-        />
+        <MarkChip question={question} response={respondent.response} />
         <Icon name="chevron-forward" size={18} />
       </Card>
     </Touchable>

@@ -9,8 +9,7 @@ import { Icon, type IconName } from '../../../components/Icon';
 import { Text } from '../../../components/Text';
 import { SPACING } from '../../../config/layout';
 import { getAnswerKey } from '../../../domain/forms/itemEdits/normalizeQuestions';
-import type { Answer } from '../../../domain/forms/types';
-import { getAnswerValues } from '../../../domain/responses/answerValues';
+import type { CompactResponse } from '../../../domain/responses/compactResponse';
 import { getMark } from '../../../domain/responses/marks';
 import type { ResponseQuestion } from '../../../domain/responses/responseQuestions';
 import { formatAnswer } from '../formatAnswer';
@@ -19,24 +18,25 @@ import { MarkChip } from './MarkChip';
 
 interface AnswerCardProps {
   question: ResponseQuestion;
-  answer: Answer | undefined;
+  response: CompactResponse;
   isInteractive: boolean;
   onOpenInGoogleForms: () => void;
 }
 
 export function AnswerCard({
   question,
-  answer,
+  response,
   isInteractive,
   onOpenInGoogleForms,
 }: AnswerCardProps): ReactElement {
   const { t } = useTranslation();
-  const values = getAnswerValues(answer);
+  const values = response.answers[question.questionId] ?? [];
   const valueIcon = getValueIcon(question);
-  const mark = getMark(question.grading, answer);
+  const mark = getMark(question, response);
   const answerKey = mark === 'correct' ? [] : getAnswerKey(question.grading);
   const hasAlternatives = answerKey.length > 1 && !hasCheckboxes(question);
   const isUnmarked = mark === 'unmarked';
+  const hasFiles = question.type === 'fileUpload' && values.length > 0;
 
   return (
     <Card testID="responses-answer-card" style={styles.card}>
@@ -44,7 +44,7 @@ export function AnswerCard({
         <Text variant="caption" color="textSecondary" style={styles.text}>
           {getFullQuestionTitle(question)}
         </Text>
-        <MarkChip grading={question.grading} answer={answer} />
+        <MarkChip question={question} response={response} />
       </View>
       {values.length === 0 && (
         <Text color="textSecondary">{t('responses.individual.noAnswer')}</Text>
@@ -64,7 +64,7 @@ export function AnswerCard({
           })}
         </Text>
       )}
-      {(isUnmarked || answer?.fileUploadAnswers) && (
+      {(isUnmarked || hasFiles) && (
         <Button
           variant="secondary"
           size="medium"
@@ -98,6 +98,6 @@ function getValueIcon(question: ResponseQuestion): IconName | null {
 const styles = StyleSheet.create({
   card: { gap: SPACING.xs },
   row: { flexDirection: 'row', alignItems: 'center', gap: SPACING.sm },
-  text: { flex: 1 },
+  text: { flex: 1, minWidth: 0 },
   link: { marginTop: SPACING.sm },
 });

@@ -2,7 +2,7 @@ import { type ReactElement, useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { BottomSheet } from '../../../components/BottomSheet';
-import type { FormResponse } from '../../../domain/forms/types';
+import type { CompactResponse } from '../../../domain/responses/compactResponse';
 import {
   findCurrentRespondent,
   type Respondent,
@@ -20,7 +20,7 @@ import { ResponsePage } from './ResponsePage';
 const PAGE_OFFSETS = [-1, 0, 1];
 
 interface IndividualTabProps {
-  responses: readonly FormResponse[];
+  responses: readonly CompactResponse[];
   /** The screen holds it, so that it outlives a visit to the Summary. */
   selection: Respondent | null;
   onSelect: (respondent: Respondent) => void;

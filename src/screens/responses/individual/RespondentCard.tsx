@@ -6,7 +6,6 @@ import { Chip } from '../../../components/Chip';
 import { GradientCard } from '../../../components/GradientCard';
 import { Text } from '../../../components/Text';
 import { SPACING } from '../../../config/layout';
-import { getAnswerValues } from '../../../domain/responses/answerValues';
 import { getMark, getScore } from '../../../domain/responses/marks';
 import type { Respondent } from '../../../domain/responses/respondents';
 import type { ResponseQuestion } from '../../../domain/responses/responseQuestions';
@@ -25,13 +24,11 @@ export function RespondentCard({
   maxScore,
 }: RespondentCardProps): ReactElement {
   const { t } = useTranslation();
-  const { answers = {} } = respondent.response;
-  const score = getScore(respondent.response);
-  const answeredCount = questions.filter(
-    ({ questionId }) => getAnswerValues(answers[questionId]).length > 0,
-  ).length;
+  const { response } = respondent;
+  const score = getScore(response);
+  const answeredCount = questions.filter(({ questionId }) => questionId in response.answers).length;
   const unmarkedCount = questions.filter(
-    ({ questionId, grading }) => getMark(grading, answers[questionId]) === 'unmarked',
+    (question) => getMark(question, response) === 'unmarked',
   ).length;
 
   return (

@@ -26,7 +26,7 @@ export function ResponsePage({
 }: ResponsePageProps): ReactElement {
   const { device } = useServices();
   const formId = useFormState((state) => state.formId);
-  const { responseId, answers = {} } = respondent.response;
+  const { responseId, answers } = respondent.response;
   const shownQuestions = questions.filter(
     ({ type, questionId }) => type !== 'deleted' || questionId in answers,
   );
@@ -52,7 +52,7 @@ export function ResponsePage({
         <View style={styles.cell}>
           <AnswerCard
             question={question}
-            answer={answers[question.questionId]}
+            response={respondent.response}
             isInteractive={isInteractive}
             onOpenInGoogleForms={openInGoogleForms}
           />

@@ -2,9 +2,11 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Banner } from '../../../components/Banner';
+import { useFormState } from '../../../hooks/forms/useFormState';
 import { useCanReachServer } from '../../../hooks/useConnection';
 import type { ResponsesState } from '../../../services/responses/responsesState';
 import { DownloadProgress } from './DownloadProgress';
+import { isAccessErrorCode } from '../../../services/sync/syncErrors';
 import { GrantAccessButton } from './GrantAccessButton';
 import { RetryButton } from './RetryButton';
 
@@ -12,6 +14,7 @@ import { RetryButton } from './RetryButton';
 export function DownloadStatus({ state }: { state: ResponsesState }): ReactElement | null {
   const { t } = useTranslation();
   const canReachServer = useCanReachServer();
+  const syncErrorCode = useFormState((formState) => formState.syncErrorCode);
   const { isComplete, errorCode, responses } = state;
 
   if (!canReachServer) {
@@ -30,6 +33,10 @@ export function DownloadStatus({ state }: { state: ResponsesState }): ReactEleme
         action={<GrantAccessButton variant="text" size="medium" />}
       />
     );
+  }
+  // `FormHeader` already shows this error.
+  if (errorCode === syncErrorCode && isAccessErrorCode(errorCode)) {
+    return null;
   }
   const consequence = t(`responses.download.${isComplete ? 'outdated' : 'incomplete'}`);
   return (

@@ -3,7 +3,7 @@ import { type ReactElement, useMemo } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { SPACING } from '../../../config/layout';
-import type { FormResponse } from '../../../domain/forms/types';
+import type { CompactResponse } from '../../../domain/responses/compactResponse';
 import {
   type ResponseSummary,
   summarizeResponses,
@@ -22,7 +22,7 @@ interface Cell {
   card: ReactElement;
 }
 
-export function SummaryTab({ responses }: { responses: readonly FormResponse[] }): ReactElement {
+export function SummaryTab({ responses }: { responses: readonly CompactResponse[] }): ReactElement {
   const form = useAnsweredForm();
   const summary = useMemo(() => summarizeResponses(form, responses), [form, responses]);
   const cells = useMemo(() => listCells(summary), [summary]);
