@@ -6,6 +6,7 @@ import { SPACING } from '../../config/layout';
 import { getItemImage } from '../../domain/forms/getItemImage';
 import { isQuestionItem } from '../../domain/forms/questions';
 import type { Item } from '../../domain/forms/types';
+import { normalizeLine } from '../../domain/text';
 import { Text } from '../Text';
 import { getItemTitle } from './getItemTitle';
 import { ItemImage } from './ItemImage';
@@ -43,7 +44,7 @@ export function ItemPrompt({
                 color={title ? 'text' : 'textSecondary'}
                 numberOfLines={maxLineCount}
               >
-                {getItemTitle(item)}
+                {maxLineCount ? normalizeLine(getItemTitle(item)) : getItemTitle(item)}
                 {hasRequiredMark && (
                   <Text variant="cardTitle" color="danger">
                     {'\u00a0*'}

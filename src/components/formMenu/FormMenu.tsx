@@ -4,17 +4,14 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { useFormLocalId } from '../../context/FormContext';
-import { useOverlays } from '../../context/OverlayContext';
-import { useServices } from '../../context/ServicesContext';
-import { getEditorUrl } from '../../domain/forms/googleLinks';
 import { useFormState } from '../../hooks/forms/useFormState';
-import { useConnection } from '../../hooks/useConnection';
 import { type SheetControl, useSheet } from '../../hooks/useSheet';
 import { BottomSheet } from '../BottomSheet';
 import { IconButton } from '../IconButton';
 import { IconTile } from '../IconTile';
 import { ListRow } from '../ListRow';
 import { FormSettingsSheet } from './FormSettingsSheet';
+import { useGoogleEditor } from './useGoogleEditor';
 
 /** The menu button of an open form's top bar, with its sheets. */
 export function FormMenu(): ReactElement {
@@ -67,25 +64,13 @@ export function FormMenu(): ReactElement {
 
 function GoogleFormsRow({ menuSheet }: { menuSheet: SheetControl }): ReactElement {
   const { t } = useTranslation();
-  const { device } = useServices();
-  const { showError } = useOverlays();
-  const { isOnline } = useConnection();
-  const formId = useFormState((state) => state.formId);
-  const onlineHint =
-    formId === null ? t('builder.menu.notSyncedYet') : t('builder.menu.googleHint');
-
-  function openEditor(): void {
-    if (formId !== null) {
-      device.openUrl(getEditorUrl(formId)).catch(showError);
-    }
-  }
-
+  const { unavailableMessage, openEditor } = useGoogleEditor();
   return (
     <ListRow
       title={t('common.openInGoogleForms')}
-      subtitle={isOnline ? onlineHint : t('common.needsConnection')}
+      subtitle={unavailableMessage ?? t('builder.menu.googleHint')}
       leading={<IconTile size="medium" icon="open-outline" tone="neutral" />}
-      disabled={!isOnline || formId === null}
+      disabled={unavailableMessage !== null}
       onPress={() => menuSheet.close(openEditor)}
     />
   );

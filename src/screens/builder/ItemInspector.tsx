@@ -10,6 +10,7 @@ import { useOverlays } from '../../context/OverlayContext';
 import { generateId } from '../../domain/forms/generateId';
 import { duplicateItem } from '../../domain/forms/structureEdits/itemStructure';
 import { useEditForm } from '../../hooks/forms/useEditForm';
+import { useFormState } from '../../hooks/forms/useFormState';
 import { useIsTablet } from '../../hooks/useIsTablet';
 import type { SheetControl } from '../../hooks/useSheet';
 import { useDeleteActions } from './actions/useDeleteActions';
@@ -27,6 +28,7 @@ import { useSelectedItem } from './useSelectedItem';
 export function ItemInspector({ control }: { control: SheetControl }): ReactElement {
   const { t } = useTranslation();
   const isTablet = useIsTablet();
+  const hasItems = useFormState((state) => state.form.items.length > 0);
   const isFocused = useIsFocused();
   const { showSnackbar, showError } = useOverlays();
   const { selectItem, revealItem } = useBuilder();
@@ -80,7 +82,7 @@ export function ItemInspector({ control }: { control: SheetControl }): ReactElem
         {control.isOpen && cropSheet}
       </InspectorSheet>
       {!control.isOpen && cropSheet}
-      {isTablet && (
+      {isTablet && hasItems && (
         <View style={styles.pane}>
           {/* A mounted Inspector defers refreshes, which the form's other tabs need. */}
           {item && isFocused && !control.isOpen ? (

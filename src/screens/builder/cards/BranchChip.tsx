@@ -19,9 +19,8 @@ export function BranchChip({ option }: { option: ChoiceOption }): ReactElement |
   function getLabel(): string | undefined {
     switch (goToAction) {
       case 'SUBMIT_FORM':
-        return t('builder.card.submitForm');
       case 'RESTART_FORM':
-        return t('builder.card.restartForm');
+        return t(`inspector.branching.${goToAction}`);
       default:
         return pageBreak && getItemTitle(pageBreak);
     }

@@ -1,7 +1,7 @@
 import { memo, type ReactElement, useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { useShallow } from 'zustand/react/shallow';
+import { useShallow } from 'zustand/shallow';
 
 import { Banner } from '../../../components/Banner';
 import { type PickerChoice, PickerField } from '../../../components/PickerField';

@@ -86,8 +86,8 @@ export function DraggableRow({
           role="button"
           aria-label={t('inspector.list.reorder', { label })}
           accessibilityActions={[
-            { name: 'moveUp', label: t('inspector.list.moveUp') },
-            { name: 'moveDown', label: t('inspector.list.moveDown') },
+            { name: 'moveUp', label: t('builder.move.up') },
+            { name: 'moveDown', label: t('builder.move.down') },
           ]}
           onAccessibilityAction={({ nativeEvent }) =>
             onMove(index, nativeEvent.actionName === 'moveUp' ? index - 1 : index + 1)
