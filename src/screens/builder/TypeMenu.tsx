@@ -13,6 +13,7 @@ import { createImageItem, createItem } from '../../domain/forms/itemEdits/create
 import type { Item } from '../../domain/forms/types';
 import { appendItems, insertItem } from '../../domain/ops/edits';
 import { useEditForm } from '../../hooks/forms/useEditForm';
+import { useHasLargeText } from '../../hooks/useHasLargeText';
 import type { SheetControl } from '../../hooks/useSheet';
 import { useBuilder, useBuilderState } from './BuilderContext';
 import { useImagePicker } from './inspector/image/useImagePicker';
@@ -39,6 +40,7 @@ type MenuType = (typeof MENU_TYPES)[number];
 /** Inserts an item after the selected one, or at the end, and opens its Inspector. */
 export function TypeMenu({ control }: { control: SheetControl }): ReactElement {
   const { t } = useTranslation();
+  const hasLargeText = useHasLargeText();
   const { showError } = useOverlays();
   const { store, revealItem, openInspector } = useBuilder();
   const { pickImage, cropSheet } = useImagePicker();
@@ -87,7 +89,7 @@ export function TypeMenu({ control }: { control: SheetControl }): ReactElement {
             <Touchable
               key={type}
               onPress={() => control.close(() => addItem(type).catch(showError))}
-              style={styles.entry}
+              style={[styles.entry, hasLargeText && styles.wideEntry]}
             >
               <ItemTypeIcon itemType={type} size="large" />
               <Text variant="caption" style={styles.label}>
@@ -105,5 +107,6 @@ export function TypeMenu({ control }: { control: SheetControl }): ReactElement {
 const styles = StyleSheet.create({
   grid: { flexDirection: 'row', flexWrap: 'wrap' },
   entry: { width: '33.3%', alignItems: 'center', gap: 6, paddingVertical: SPACING.sm },
+  wideEntry: { width: '50%' },
   label: { textAlign: 'center' },
 });

@@ -6,6 +6,7 @@ import { Chip } from '../../components/Chip';
 import { Screen } from '../../components/Screen';
 import { ScreenHeader } from '../../components/ScreenHeader';
 import { SPACING } from '../../config/layout';
+import { useHasLargeText } from '../../hooks/useHasLargeText';
 import { AnswersContext } from './AnswersContext';
 import { PreviewResult } from './PreviewResult';
 import { SectionPage } from './SectionPage';
@@ -14,13 +15,21 @@ import { usePreviewFlow } from './usePreviewFlow';
 /** The local form, unsent edits included, as a responder sees it. Answers stay in memory. */
 export function PreviewScreen(): ReactElement {
   const { t } = useTranslation();
+  const hasLargeText = useHasLargeText();
   const flow = usePreviewFlow();
   const section = flow.sectionIndex === null ? undefined : flow.sections[flow.sectionIndex];
 
   return (
     <Screen testID="preview-screen">
       <ScreenHeader title={t('preview.title')}>
-        <Chip tone="primary" icon="eye-outline" label={t('preview.notice')} style={styles.notice} />
+        {!hasLargeText && (
+          <Chip
+            tone="primary"
+            icon="eye-outline"
+            label={t('preview.notice')}
+            style={styles.notice}
+          />
+        )}
       </ScreenHeader>
       <AnswersContext value={flow.answersStore}>
         {section ? (

@@ -9,6 +9,7 @@ import { Text } from '../../../components/Text';
 import { getItemType } from '../../../domain/forms/itemTypes';
 import { getItemPoints, isItemRequired } from '../../../domain/forms/questions';
 import type { Item } from '../../../domain/forms/types';
+import { useHasLargeText } from '../../../hooks/useHasLargeText';
 import { AnswerPreview } from './AnswerPreview';
 
 const MAX_LINE_COUNT = 3;
@@ -23,13 +24,25 @@ export const CardContent = memo(function CardContent({
   hasDragHandle,
 }: CardContentProps): ReactElement {
   const { t } = useTranslation();
+  const hasLargeText = useHasLargeText();
   const itemType = getItemType(item);
   const points = getItemPoints(item);
   return (
     <>
-      <View style={[styles.header, hasDragHandle && styles.headerWithHandle]}>
+      <View
+        style={[
+          styles.header,
+          hasDragHandle && styles.headerWithHandle,
+          hasLargeText && styles.wrappingHeader,
+        ]}
+      >
         <ItemTypeIcon itemType={itemType} />
-        <Text variant="caption" color="textSecondary" numberOfLines={1} style={styles.typeName}>
+        <Text
+          variant="caption"
+          color="textSecondary"
+          numberOfLines={1}
+          style={!hasLargeText && styles.typeName}
+        >
           {t(`common.itemType.${itemType}`)}
         </Text>
         {points > 0 && <Chip label={t('common.points', { count: points })} />}
@@ -44,5 +57,6 @@ export const CardContent = memo(function CardContent({
 const styles = StyleSheet.create({
   header: { flexDirection: 'row', alignItems: 'center', gap: 6 },
   headerWithHandle: { paddingRight: 26 },
+  wrappingHeader: { flexWrap: 'wrap' },
   typeName: { flex: 1 },
 });

@@ -12,6 +12,7 @@ import { isQuestionItem } from '../../../domain/forms/questions';
 import { getSections } from '../../../domain/forms/sections';
 import { useForm } from '../../../hooks/forms/useForm';
 import { useFormState } from '../../../hooks/forms/useFormState';
+import { useHasLargeText } from '../../../hooks/useHasLargeText';
 import { useBuilder } from '../BuilderContext';
 import { LONG_PRESS_DELAY_MS } from './DraggableList';
 import { DragHandle } from './DragHandle';
@@ -28,6 +29,7 @@ export function OutlineRow({
   onDragStart,
 }: OutlineRowProps): ReactElement | null {
   const { t } = useTranslation();
+  const hasLargeText = useHasLargeText();
   const { showCards } = useBuilder();
   const canEdit = useFormState((state) => state.canEdit);
   const sections = getSections(useForm());
@@ -48,7 +50,7 @@ export function OutlineRow({
         style={styles.button}
       >
         <SectionNumber index={index} />
-        <Text variant="cardTitle" numberOfLines={1} style={styles.title}>
+        <Text variant="cardTitle" numberOfLines={hasLargeText ? 2 : 1} style={styles.title}>
           {title}
         </Text>
         <Text variant="caption" color="textSecondary" maxFontSizeMultiplier={1.2}>

@@ -1,22 +1,21 @@
 import { clamp } from 'es-toolkit';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { FieldError } from '../../../../components/FieldError';
 import { IconButton } from '../../../../components/IconButton';
 import { Text } from '../../../../components/Text';
 import { TextField } from '../../../../components/TextField';
 import { SPACING } from '../../../../config/layout';
-import { FONT_FAMILY, MAX_FONT_SCALE } from '../../../../config/typography';
+import { FONT_FAMILY } from '../../../../config/typography';
+import { useHasLargeText } from '../../../../hooks/useHasLargeText';
 import { type NumberDraftOptions, useNumberDraft } from './useNumberDraft';
-
-const FIELD_WIDTH = 64;
 
 export function NumberStepper(props: NumberDraftOptions): ReactElement {
   const { label, range } = props;
   const { t } = useTranslation();
-  const { fontScale } = useWindowDimensions();
+  const hasLargeText = useHasLargeText();
   const { text, errorMessage, currentValue, changeText, endEntry, saveValue } =
     useNumberDraft(props);
 
@@ -47,7 +46,7 @@ export function NumberStepper(props: NumberDraftOptions): ReactElement {
           selectTextOnFocus
           onChangeText={changeText}
           onBlur={endEntry}
-          containerStyle={{ width: FIELD_WIDTH * clamp(fontScale, 1, MAX_FONT_SCALE) }}
+          containerStyle={hasLargeText ? styles.wideField : styles.field}
           style={styles.input}
         />
         <IconButton
@@ -67,5 +66,7 @@ const styles = StyleSheet.create({
   container: { gap: SPACING.sm },
   row: { flexDirection: 'row', alignItems: 'center', gap: 10 },
   label: { flex: 1 },
+  field: { width: 64 },
+  wideField: { width: 96 },
   input: { paddingHorizontal: SPACING.xs, textAlign: 'center', fontFamily: FONT_FAMILY.semiBold },
 });

@@ -10,6 +10,7 @@ import { createStylesHook } from '../../../../context/ThemeContext';
 import { QUESTION_TYPES } from '../../../../domain/forms/itemEdits/createItem';
 import { getItemType } from '../../../../domain/forms/itemTypes';
 import type { Item } from '../../../../domain/forms/types';
+import { useHasLargeText } from '../../../../hooks/useHasLargeText';
 import { useTypeChange } from './useTypeChange';
 
 interface TypeSelectorProps {
@@ -20,6 +21,7 @@ interface TypeSelectorProps {
 
 export function TypeSelector({ item, onSelected }: TypeSelectorProps): ReactElement {
   const { t } = useTranslation();
+  const hasLargeText = useHasLargeText();
   const styles = useStyles();
   const changeType = useTypeChange(item, onSelected);
   return (
@@ -32,7 +34,11 @@ export function TypeSelector({ item, onSelected }: TypeSelectorProps): ReactElem
             role="radio"
             aria-checked={isSelected}
             onPress={() => changeType(type)}
-            style={[styles.cell, isSelected && styles.selectedCell]}
+            style={[
+              styles.cell,
+              hasLargeText && styles.wideCell,
+              isSelected && styles.selectedCell,
+            ]}
           >
             <ItemTypeIcon itemType={type} />
             <Text
@@ -70,6 +76,7 @@ const useStyles = createStylesHook((colors) => ({
     borderColor: colors.surface,
     borderRadius: RADIUS.field,
   },
+  wideCell: { width: '100%' },
   selectedCell: { borderColor: colors.primary },
   label: { flex: 1 },
 }));
