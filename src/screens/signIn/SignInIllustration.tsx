@@ -62,7 +62,7 @@ function TypeRow({ itemType, children }: TypeRowProps): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  illustration: { flexGrow: 1, justifyContent: 'center' },
+  illustration: { alignSelf: 'center', width: '100%', maxWidth: 420, marginVertical: 'auto' },
   backCard: {
     marginHorizontal: SPACING.xl,
     paddingBottom: 56,

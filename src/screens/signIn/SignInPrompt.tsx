@@ -36,7 +36,12 @@ export function SignInPrompt(): ReactElement {
 
   return (
     <View style={styles.prompt}>
-      <Text role="heading" variant="screenTitle">
+      <Text
+        role="heading"
+        variant="screenTitle"
+        maxFontSizeMultiplier={1.5}
+        style={styles.headline}
+      >
         {t('signIn.headline')}
       </Text>
       <Text color="textSecondary" style={styles.introduction}>
@@ -63,6 +68,7 @@ export function SignInPrompt(): ReactElement {
 
 const styles = StyleSheet.create({
   prompt: { gap: SPACING.md },
+  headline: { fontSize: 27 },
   introduction: { marginTop: -SPACING.xs, marginBottom: SPACING.md },
   scopeNote: { flexDirection: 'row', gap: 10 },
   scopeText: { flex: 1 },

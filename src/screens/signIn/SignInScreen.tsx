@@ -9,7 +9,7 @@ import { Logo } from '../../components/Logo';
 import { Text } from '../../components/Text';
 import { HEADER_GRADIENT } from '../../config/colors';
 import { RADIUS, SPACING } from '../../config/layout';
-import { createStylesHook } from '../../context/ThemeContext';
+import { createStylesHook, ThemeContext } from '../../context/ThemeContext';
 import { useIsTablet } from '../../hooks/useIsTablet';
 import { SignInIllustration } from './SignInIllustration';
 import { SignInPrompt } from './SignInPrompt';
@@ -26,6 +26,7 @@ export function SignInScreen(): ReactElement {
       <StatusBar style="light" />
       <ScrollView
         bounces={false}
+        tabIndex={0}
         contentContainerStyle={[styles.content, isTablet && styles.tabletContent]}
       >
         <View
@@ -40,7 +41,11 @@ export function SignInScreen(): ReactElement {
               {t('common.appName')}
             </Text>
           </View>
-          <SignInIllustration />
+          <View style={!isTablet && styles.illustration}>
+            <ThemeContext value="light">
+              <SignInIllustration />
+            </ThemeContext>
+          </View>
         </View>
         <View
           style={[
@@ -73,6 +78,8 @@ const useStyles = createStylesHook((colors) => ({
   tabletHero: { flex: 1, maxWidth: TABLET_COLUMN_WIDTH, gap: SPACING.xxl },
   brand: { flexDirection: 'row', alignItems: 'center', gap: 10 },
   appName: { fontSize: 24, lineHeight: 30 },
+  // It takes only the spare height, so on a short screen the panel covers it and stays in view.
+  illustration: { flexGrow: 1, height: 0 },
   panel: {
     padding: SPACING.xl,
     borderTopLeftRadius: RADIUS.sheet,
