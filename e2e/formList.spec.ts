@@ -37,6 +37,16 @@ test('a swiped form stays off this phone and stays in Drive', async ({ page, goo
   );
 });
 
+test('a form created offline gets its count once it reaches Google', async ({ page, context }) => {
+  await context.setOffline(true);
+  await createForm(page, 'Blank', 'Open day');
+  await getButton(page, 'Back').tap();
+
+  await context.setOffline(false);
+
+  await expect(getFormRow(page, 'Open day')).toContainText('0responses');
+});
+
 test('removing a form that has not reached Google warns first', async ({ page, context }) => {
   await context.setOffline(true);
   await createForm(page, 'Feedback', 'Open day');

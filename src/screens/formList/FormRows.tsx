@@ -29,12 +29,17 @@ export function FormRows({ summaries, isSearching, onRefresh }: FormRowsProps): 
   const removeForm = useRemoveForm();
   const actionsSheet = useSheet();
   const [selectedSummary, setSelectedSummary] = useState<FormSummary | null>(null);
-  const [visibleLocalIds, setVisibleLocalIds] = useState<string[]>([]);
-  const refreshCounts = useCountRefresh(visibleLocalIds);
+  const [visibleLocalIds, setVisibleLocalIds] = useState(new Set<string>());
+  // A new form has a count only once it has reached Google.
+  const refreshCounts = useCountRefresh(
+    summaries
+      .filter(({ localId, formId }) => formId !== null && visibleLocalIds.has(localId))
+      .map(({ localId }) => localId),
+  );
 
   const handleViewableItemsChanged = useCallback(
     ({ viewableItems }: { viewableItems: ViewToken<FormSummary>[] }) =>
-      setVisibleLocalIds(viewableItems.map(({ item }) => item.localId)),
+      setVisibleLocalIds(new Set(viewableItems.map(({ item }) => item.localId))),
     [],
   );
 
