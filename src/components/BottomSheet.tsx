@@ -22,6 +22,7 @@ export function BottomSheet(props: SheetPanelProps): ReactElement {
   const insets = useSafeAreaInsets();
   const { height } = useWindowDimensions();
   const [hasOpened, setHasOpened] = useState(false);
+  const [footerHeight, setFooterHeight] = useState(0);
   // react-native-modal replaces a duration of 0 with its default.
   const durationMs = useReducedMotion() ? 1 : DURATION_MS.normal;
   const safeAreaPadding = {
@@ -66,9 +67,9 @@ export function BottomSheet(props: SheetPanelProps): ReactElement {
       <GestureHandlerRootView style={[styles.root, safeAreaPadding]}>
         <Backdrop onPress={() => control.close()} />
         <SheetOpeningContext value={!hasOpened}>
-          <SheetPanel {...props} />
+          <SheetPanel {...props} onFooterResize={setFooterHeight} />
         </SheetOpeningContext>
-        <OverlayHost />
+        <OverlayHost sheetFooterHeight={footerHeight} />
       </GestureHandlerRootView>
     </Modal>
   );

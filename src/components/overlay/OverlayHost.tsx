@@ -5,12 +5,17 @@ import { useOverlays } from '../../context/OverlayContext';
 import { ConfirmationDialog } from './ConfirmationDialog';
 import { Snackbar } from './Snackbar';
 
+interface OverlayHostProps {
+  /** Set by a sheet, whose footer the snackbar stays above. */
+  sheetFooterHeight?: number;
+}
+
 /**
  * Shows the snackbar and the confirmation dialog. The root and each open sheet mount a host, and
  * only the top one renders: a sheet covers the root, and iOS presents a second modal only from
  * inside the first.
  */
-export function OverlayHost(): ReactElement | null {
+export function OverlayHost({ sheetFooterHeight }: OverlayHostProps): ReactElement | null {
   const hostId = useId();
   const { store } = useOverlays();
   const { snackbar, confirmation, hostIds } = useStore(store);
@@ -26,7 +31,7 @@ export function OverlayHost(): ReactElement | null {
   }
   return (
     <>
-      {snackbar && <Snackbar request={snackbar} />}
+      {snackbar && <Snackbar request={snackbar} sheetFooterHeight={sheetFooterHeight} />}
       {confirmation && <ConfirmationDialog {...confirmation} />}
     </>
   );

@@ -12,11 +12,16 @@ import { Touchable } from '../Touchable';
 import { useSnackbarDismissal } from './useSnackbarDismissal';
 import { useSnackbarPosition } from './useSnackbarPosition';
 
-export function Snackbar({ request }: { request: SnackbarRequest }): ReactElement {
+interface SnackbarProps {
+  request: SnackbarRequest;
+  sheetFooterHeight: number | undefined;
+}
+
+export function Snackbar({ request, sheetFooterHeight }: SnackbarProps): ReactElement {
   const styles = useStyles();
   const { store } = useOverlays();
   const { left, right } = useSafeAreaInsets();
-  const { bottom, maxWidth } = useSnackbarPosition();
+  const { bottom, maxWidth } = useSnackbarPosition(sheetFooterHeight);
   const { message, action } = request;
   useAnnouncement(message);
   useSnackbarDismissal(request);

@@ -15,16 +15,15 @@ interface SnackbarPosition {
 }
 
 /** Above the tab bar, and beside the floating button or, if that is too narrow, above it too. */
-export function useSnackbarPosition(): SnackbarPosition {
-  const { hostIds, tabBarCount, floatingButton } = useStore(useOverlays().store);
+export function useSnackbarPosition(sheetFooterHeight: number | undefined): SnackbarPosition {
+  const { tabBarCount, floatingButton } = useStore(useOverlays().store);
   const { fontScale } = useWindowDimensions();
   const insets = useSafeAreaInsets();
 
-  const isSheetOpen = hostIds.length > 1;
-  if (isSheetOpen || tabBarCount === 0) {
-    return { bottom: insets.bottom, maxWidth: MAX_WIDTH };
+  if (sheetFooterHeight !== undefined) {
+    return { bottom: insets.bottom + sheetFooterHeight, maxWidth: MAX_WIDTH };
   }
-  const bottom = insets.bottom + SIZE.tabBar;
+  const bottom = insets.bottom + (tabBarCount > 0 ? SIZE.tabBar : 0);
   if (!floatingButton) {
     return { bottom, maxWidth: MAX_WIDTH };
   }

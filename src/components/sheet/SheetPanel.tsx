@@ -34,8 +34,9 @@ export function SheetPanel({
   maxHeight,
   footer,
   children,
+  onFooterResize,
   ...headerProps
-}: SheetPanelProps): ReactElement {
+}: SheetPanelProps & { onFooterResize: (height: number) => void }): ReactElement {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const shouldScrollFooter = useIsCompactHeight() && layout === 'scroll';
@@ -92,7 +93,9 @@ export function SheetPanel({
           {shouldScrollFooter && footerView}
         </KeyboardAwareScrollView>
       )}
-      {!shouldScrollFooter && footerView}
+      <View onLayout={(event) => onFooterResize(event.nativeEvent.layout.height)}>
+        {!shouldScrollFooter && footerView}
+      </View>
     </Animated.View>
   );
 }
