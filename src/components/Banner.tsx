@@ -38,10 +38,13 @@ export function Banner({
 const styles = StyleSheet.create({
   banner: {
     flexDirection: 'row',
+    flexWrap: 'wrap',
     alignItems: 'center',
-    gap: 10,
+    justifyContent: 'flex-end',
+    columnGap: 10,
     paddingHorizontal: SPACING.md,
     borderRadius: RADIUS.field,
   },
-  message: { flex: 1, paddingVertical: 10 },
+  // With large text the action moves to its own line.
+  message: { flexGrow: 1, flexBasis: 140, paddingVertical: 10 },
 });

@@ -26,7 +26,13 @@ export function ScreenHeader({ title, children }: ScreenHeaderProps): ReactEleme
         label={t('common.back')}
         onPress={navigation.goBack}
       />
-      <Text role="heading" variant="cardTitle" numberOfLines={1} style={styles.title}>
+      <Text
+        role="heading"
+        variant="cardTitle"
+        numberOfLines={1}
+        maxFontSizeMultiplier={1.4}
+        style={styles.title}
+      >
         {title}
       </Text>
       {children}

@@ -55,6 +55,8 @@ const useStyles = createStylesHook((colors) => ({
     width: '100%',
     maxWidth: 400,
     maxHeight: '90%',
+    borderWidth: 1,
+    borderColor: colors.border,
     borderRadius: RADIUS.sheet,
     backgroundColor: colors.surface,
     boxShadow: SHADOW.raised,

@@ -19,6 +19,8 @@ const THUMBNAILS: Record<TemplateId, { icon: IconName; tone: Tone }> = {
 
 /** Below this window height the thumbnails shrink, so that the title field stays in view. */
 const MIN_HEIGHT_FOR_LINES = 720;
+/** Above this a template's name does not fit in half of a phone's width. */
+const MAX_FONT_SCALE_FOR_COLUMNS = 1.4;
 
 interface TemplateCardProps {
   templateId: TemplateId;
@@ -34,7 +36,8 @@ export function TemplateCard({
   const { t } = useTranslation();
   const styles = useStyles();
   const colors = useColors();
-  const hasLines = useWindowDimensions().height >= MIN_HEIGHT_FOR_LINES;
+  const { height, fontScale } = useWindowDimensions();
+  const hasLines = height >= MIN_HEIGHT_FOR_LINES;
   const { icon, tone } = THUMBNAILS[templateId];
   const lineStyle = [styles.line, { backgroundColor: colors[tone] }];
 
@@ -43,7 +46,11 @@ export function TemplateCard({
       role="radio"
       aria-checked={isSelected}
       onPress={onSelect}
-      style={[styles.card, isSelected && styles.selectedCard]}
+      style={[
+        styles.card,
+        fontScale > MAX_FONT_SCALE_FOR_COLUMNS && styles.fullWidthCard,
+        isSelected && styles.selectedCard,
+      ]}
     >
       <View style={[styles.thumbnail, { backgroundColor: colors[`${tone}Container`] }]}>
         <Icon name={icon} size={26} color={tone} />
@@ -74,6 +81,7 @@ const useStyles = createStylesHook((colors) => ({
     backgroundColor: colors.surface,
     boxShadow: SHADOW.card,
   },
+  fullWidthCard: { flexBasis: '100%' },
   selectedCard: { borderColor: colors.primary },
   thumbnail: { gap: SPACING.sm, marginBottom: 10, padding: SPACING.md, borderRadius: RADIUS.field },
   line: { height: 7, borderRadius: RADIUS.pill, opacity: 0.25 },
