@@ -1,7 +1,7 @@
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import type { AppErrorCode } from '../lib/getErrorCode';
+import type { AppErrorCode } from '../domain/errorCodes';
 import { Button } from './Button';
 import { EmptyState } from './EmptyState';
 

@@ -9,7 +9,7 @@ import { Touchable } from './Touchable';
 // React Native gives `tab` no trait on iOS, so VoiceOver would read a segment as plain text.
 const TAB_ROLE = Platform.OS === 'ios' ? 'button' : 'tab';
 
-export interface Segment<Value> {
+interface Segment<Value> {
   value: Value;
   label: string;
 }

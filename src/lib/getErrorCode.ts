@@ -1,7 +1,8 @@
 import { StorageError } from '../db/database';
-import { ApiError, type ApiErrorCode } from './api/ApiError';
+import type { AppErrorCode } from '../domain/errorCodes';
+import { ApiError } from './api/ApiError';
 
-export type AppErrorCode = ApiErrorCode | 'storage_failed' | 'unexpected_error';
+export type { AppErrorCode };
 
 export function getErrorCode(error: unknown): AppErrorCode {
   if (error instanceof ApiError) {

@@ -4,7 +4,7 @@ import { splitLines } from '../text';
 
 export const MAX_INVITATION_COUNT = 50;
 
-export type EmailListResult =
+type EmailListResult =
   | { status: 'valid'; emails: string[] }
   | { status: 'malformed'; text: string }
   | { status: 'empty' | 'tooMany' };

@@ -1,5 +1,5 @@
 import type { components } from '../../generated/api';
-import type { SyncErrorCode } from '../ops/formRecord';
+import type { AppErrorCode } from '../errorCodes';
 
 export type Sharing = components['schemas']['Sharing'];
 export type Editor = components['schemas']['Editor'];
@@ -10,5 +10,5 @@ export interface Invitation {
   email: string;
   status: 'invited' | 'failed';
   /** `null` in a failed invitation whose request never completed. */
-  errorCode: SyncErrorCode | null;
+  errorCode: AppErrorCode | null;
 }

@@ -1,7 +1,6 @@
-import type { components } from '../../generated/api';
+import type { ApiErrorCode } from '../../domain/errorCodes';
 
-export type ApiErrorCode =
-  components['schemas']['ErrorCode'] | 'network_unreachable' | 'network_timeout';
+export type { ApiErrorCode };
 
 const TRANSIENT_ERROR_CODES: readonly ApiErrorCode[] = [
   'network_unreachable',

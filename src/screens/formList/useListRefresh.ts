@@ -1,7 +1,8 @@
 import { useQuery } from '@tanstack/react-query';
 
 import { useAccountServices } from '../../context/AccountContext';
-import { type AppErrorCode, getErrorCode } from '../../lib/getErrorCode';
+import type { AppErrorCode } from '../../domain/errorCodes';
+import { getErrorCode } from '../../lib/getErrorCode';
 
 const LIST_STALE_TIME_MS = 60_000;
 

@@ -1,16 +1,12 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { useServices } from '../../context/ServicesContext';
-import { getEditorUrl } from '../../domain/forms/googleLinks';
-import { useFormState } from '../../hooks/forms/useFormState';
-import { useAsyncAction } from '../../hooks/useAsyncAction';
+import { useGoogleEditor } from '../../components/formMenu/useGoogleEditor';
 import { NoticeCard } from './NoticeCard';
 
 export function LegacyFormCard(): ReactElement {
   const { t } = useTranslation();
-  const formId = useFormState((state) => state.baseForm.formId);
-  const [openUrl] = useAsyncAction(useServices().device.openUrl);
+  const { unavailableMessage, openEditor } = useGoogleEditor();
   return (
     <NoticeCard
       icon="time-outline"
@@ -19,7 +15,8 @@ export function LegacyFormCard(): ReactElement {
       action={{
         icon: 'open-outline',
         label: t('common.openInGoogleForms'),
-        onPress: () => openUrl(getEditorUrl(formId)),
+        isDisabled: unavailableMessage !== null,
+        onPress: openEditor,
       }}
     />
   );

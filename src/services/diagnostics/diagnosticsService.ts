@@ -8,7 +8,7 @@ import type { DeviceInfo } from '../../lib/device/deviceInfo';
 import { getErrorCode } from '../../lib/getErrorCode';
 import type { ConnectionStore } from '../connectionStore';
 
-export type DiagnosticArea = components['schemas']['DiagnosticReport']['area'];
+type DiagnosticArea = components['schemas']['DiagnosticReport']['area'];
 
 export interface DiagnosticsService {
   /** Reports only the error's code. Never throws, and sends nothing while diagnostics are off. */

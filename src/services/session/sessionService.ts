@@ -28,7 +28,7 @@ export interface SessionService<Services> {
   signOut(): Promise<void>;
 }
 
-export interface SessionDependencies<Services> {
+interface SessionDependencies<Services> {
   storage: SessionStorage;
   sessionApi: SessionApi;
   authBrowser: AuthBrowser;

@@ -5,7 +5,7 @@ import type { SecureStore } from '../../lib/device/secureStore';
 
 export const SESSION_STORAGE_KEY = 'formfold.session';
 
-export interface StoredSession {
+interface StoredSession {
   credentials: Credentials | null;
   /** Tokens of signed-out sessions that the server has not ended yet. */
   signedOutTokens: string[];

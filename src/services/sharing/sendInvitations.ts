@@ -1,7 +1,8 @@
 import { upsertInvitation } from '../../db/collaboratorsRepository';
 import type { Database } from '../../db/database';
+import type { AppErrorCode } from '../../domain/errorCodes';
 import type { Invitation } from '../../domain/sharing/types';
-import { type AppErrorCode, getErrorCode } from '../../lib/getErrorCode';
+import { getErrorCode } from '../../lib/getErrorCode';
 
 interface InvitationDependencies {
   database: Database;
