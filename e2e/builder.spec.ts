@@ -18,6 +18,7 @@ import {
   setBranch,
   test,
 } from './support/builder';
+import { selectType } from './support/inspector';
 import { swipeHorizontally } from './support/touch';
 
 const SECTION = buildSectionItem({ title: 'Details' });
@@ -125,7 +126,7 @@ test('pinches to the outline, drags a section and spreads back', async ({ page, 
   await expect.poll(remote.listTitles).toEqual(['Name', 'Part 3', 'Coach', 'Part 2', 'Lunch']);
 });
 
-test('round-trips every type of the menu through Google', async ({ page, openBuilder }) => {
+test('round-trips every type through Google', async ({ page, openBuilder }) => {
   const itemTypeByName = {
     'Multiple choice': 'radio',
     Checkboxes: 'checkbox',
@@ -145,6 +146,9 @@ test('round-trips every type of the menu through Google', async ({ page, openBui
     await addItem(page, typeName, typeName);
     await closeSheet(page);
   }
+  await addItem(page, 'Grid', 'Checkbox grid');
+  await selectType(page, 'Checkbox grid');
+  await closeSheet(page);
   await addPhoto(page);
   await closeSheet(page);
 
@@ -152,8 +156,9 @@ test('round-trips every type of the menu through Google', async ({ page, openBui
   const { items } = await remote.getForm();
   expect(items.map((item) => [item.title, getItemType(item)])).toEqual([
     ...Object.entries(itemTypeByName),
+    ['Checkbox grid', 'checkboxGrid'],
     [undefined, 'image'],
   ]);
   await page.reload();
-  await expect(page.getByTestId('builder-header')).toContainText('10 questions');
+  await expect(page.getByTestId('builder-header')).toContainText('11 questions');
 });

@@ -52,6 +52,21 @@ test('drops a card at the right index after an insertion', async ({ page, openBu
   await expect.poll(remote.listTitles).toEqual(['Name', 'Class', 'Mood']);
 });
 
+test('drags with a mouse whose first move leaves the handle', async ({ page, openBuilder }) => {
+  await openBuilder({ items: buildItems('Name', 'Class') });
+  const { x, y } = await getCenter(getDragHandle(page, 'Name'));
+  const getTop = async (title: string) => (await getCard(page, title).boundingBox())?.y ?? 0;
+
+  await page.mouse.move(x, y);
+  await page.mouse.down();
+  await page.mouse.move(x, y + 60);
+  await page.mouse.move(x, y + 180, { steps: 12 });
+  await expect.poll(() => getTop('Class')).toBeLessThan(y);
+  await page.mouse.up();
+
+  await expect(page.getByTestId('builder-card')).toContainText(['Class', 'Name']);
+});
+
 test('ignores a swipe that ends before the threshold', async ({ page, openBuilder }) => {
   await openBuilder({ items: buildItems('Name', 'Class') });
 
@@ -83,7 +98,7 @@ test('opens the outline and moves a section with buttons only', async ({ page, o
 });
 
 test('jumps from the outline to a section far down the form', async ({ page, openBuilder }) => {
-  const titles = buildNumberedItems(60).map(({ title = '' }) => title);
+  const titles = buildNumberedItems(298).map(({ title = '' }) => title);
   await openBuilder({ items: buildItems(...titles, 'Part 2', 'Lunch') });
   await getButton(page, 'Show outline').first().tap();
 

@@ -36,13 +36,25 @@ test('inserts a question after the selected card', async ({ page, openBuilder })
 });
 
 test('appends to a long form and scrolls to the new card', async ({ page, openBuilder }) => {
-  await openBuilder({ items: buildNumberedItems(60) });
+  await openBuilder({ items: buildNumberedItems(300) });
 
   await addItem(page, 'Paragraph', 'Comments');
   await closeSheet(page);
 
   await expect(getCard(page, 'Comments')).toBeInViewport({ ratio: 1 });
-  await expect(getCard(page, 'Q60')).toBeInViewport();
+  await expect(getCard(page, 'Q300')).toBeInViewport();
+});
+
+test('says on its card that a question exceeds Google’s item limit', async ({
+  page,
+  openBuilder,
+}) => {
+  await openBuilder({ items: buildNumberedItems(400) });
+
+  await addItem(page, 'Paragraph', 'Comments');
+  await closeSheet(page);
+
+  await expect(page.getByText(/^Not synced\. This form has more questions/)).toBeInViewport();
 });
 
 test('duplicates a question with the text that was just typed', async ({ page, openBuilder }) => {

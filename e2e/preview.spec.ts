@@ -1,6 +1,6 @@
 import { expect, type Page } from '@playwright/test';
 
-import { buildChoiceItem, buildSectionItem } from '../test/support/formBuilders';
+import { buildChoiceItem, buildQuestionItem, buildSectionItem } from '../test/support/formBuilders';
 import { getButton } from './support/app';
 import { chooseMenuEntry, test } from './support/builder';
 import { REQUIRED_QUESTIONS_FORM } from './support/builderForms';
@@ -81,4 +81,14 @@ test('submits offline only once every required question is answered', async ({
   await getButton(page, 'Submit').tap();
 
   await expect(getHeading(page, 'End of the form')).toBeVisible();
+});
+
+test('shows no year in a date that has none', async ({ page, openBuilder }) => {
+  await openBuilder({ items: [buildQuestionItem({ title: 'Birthday', dateQuestion: {} })] });
+  await chooseMenuEntry(page, 'Preview');
+
+  await getButton(page, 'Birthday: Choose a date').tap();
+  await page.getByLabel('Birthday', { exact: true }).fill('2027-03-05');
+
+  await expect(getButton(page, 'Birthday: 5 March')).toBeVisible();
 });

@@ -3,7 +3,7 @@ import { range } from 'es-toolkit';
 
 import type { Form, Item } from '../../src/domain/forms/types';
 import { buildSectionItem, buildTextItem } from '../../test/support/formBuilders';
-import { getButton, openForm } from './app';
+import { getButton, getFormRow } from './app';
 import { test as base } from './fixtures';
 import { getCenter, startTouch } from './touch';
 
@@ -28,14 +28,12 @@ export const test = base.extend<Fixtures>({
       if (responseCount > 0) {
         await google.generateResponses(formId, responseCount);
       }
-      await Promise.all([
-        // Until the count is known, every deletion asks for confirmation.
-        page.waitForResponse(
-          (response) => response.url().endsWith('/response-count') && response.ok(),
-          { timeout: 0 },
-        ),
-        openForm(page, form.info.title ?? ''),
-      ]);
+      const row = getFormRow(page, form.info.title ?? '');
+      await page.goto('/');
+      // Until the count is stored, every deletion asks for confirmation.
+      await row.getByText(/^as of/).waitFor({ timeout: 0 });
+      await row.tap();
+      await expect(page.getByRole('tab', { name: 'Build' })).toBeVisible();
       const getForm = async () => ({ items: [], ...(await google.getForm(formId)) }) as Form;
       const listTitles = async () => (await getForm()).items.map((item) => item.title);
       return { formId, getForm, listTitles };
@@ -92,11 +90,9 @@ export async function chooseMenuEntry(page: Page, entryName: string) {
 export async function startRowDrag(page: Page, title: string, targetY: number) {
   const { x, y } = await getCenter(getDragHandle(page, title));
   const touch = await startTouch(page, { x, y });
-  // A finger accelerates and decelerates, so the first and the last steps are short.
-  const easingDistance = 20 * Math.sign(targetY - y);
-  for (const waypointY of [y + easingDistance, targetY - easingDistance, targetY]) {
-    await touch.moveTo({ x, y: waypointY });
-  }
+  // A finger decelerates, so the last steps are short.
+  await touch.moveTo({ x, y: targetY - 20 * Math.sign(targetY - y) });
+  await touch.moveTo({ x, y: targetY });
   return touch;
 }
 
