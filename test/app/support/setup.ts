@@ -1,6 +1,7 @@
 import { clearInterval, clearTimeout, setInterval, setTimeout } from 'node:timers';
 
 import { timeoutManager } from '@tanstack/react-query';
+import { AccessibilityInfo } from 'react-native';
 
 jest.mock('@react-native-community/netinfo', () =>
   jest.requireActual('@react-native-community/netinfo/jest/netinfo-mock'),
@@ -36,6 +37,11 @@ jest.mock('expo/src/winter/fetch/ExpoFetchModule', () => jest.requireActual('./n
 for (const name of ['Headers', 'Request', 'Response']) {
   Reflect.set(globalThis, name, jest.requireActual('whatwg-fetch')[name]);
 }
+
+// The preset's mock resolves with `false`, which would dismiss a snackbar at once.
+jest
+  .mocked(AccessibilityInfo.getRecommendedTimeoutMillis)
+  .mockImplementation(async (timeoutMs) => timeoutMs);
 
 // The query cache's five-minute timers would keep Jest running.
 timeoutManager.setTimeoutProvider({
