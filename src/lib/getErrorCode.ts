@@ -2,8 +2,6 @@ import { StorageError } from '../db/database';
 import type { AppErrorCode } from '../domain/errorCodes';
 import { ApiError } from './api/ApiError';
 
-export type { AppErrorCode };
-
 export function getErrorCode(error: unknown): AppErrorCode {
   if (error instanceof ApiError) {
     return error.code;

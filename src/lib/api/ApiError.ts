@@ -1,7 +1,5 @@
 import type { ApiErrorCode } from '../../domain/errorCodes';
 
-export type { ApiErrorCode };
-
 const TRANSIENT_ERROR_CODES: readonly ApiErrorCode[] = [
   'network_unreachable',
   'network_timeout',
