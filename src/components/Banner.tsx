@@ -46,5 +46,5 @@ const styles = StyleSheet.create({
     borderRadius: RADIUS.field,
   },
   // With large text the action moves to its own line.
-  message: { flexGrow: 1, flexBasis: 140, paddingVertical: 10 },
+  message: { flexGrow: 1, flexBasis: 170, paddingVertical: 10 },
 });

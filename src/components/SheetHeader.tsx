@@ -28,7 +28,7 @@ export function SheetHeader({
     <View style={styles.header}>
       {leading}
       <View style={styles.labels}>
-        <Text role="heading" variant="heading" numberOfLines={2}>
+        <Text role="heading" variant="heading" numberOfLines={2} maxFontSizeMultiplier={1.4}>
           {title}
         </Text>
         {subtitle !== undefined && (

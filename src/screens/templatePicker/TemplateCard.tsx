@@ -8,6 +8,7 @@ import { Touchable } from '../../components/Touchable';
 import type { Tone } from '../../config/colors';
 import { RADIUS, SHADOW, SPACING } from '../../config/layout';
 import { createStylesHook, useColors } from '../../context/ThemeContext';
+import { useHasLargeText } from '../../hooks/useHasLargeText';
 import type { TemplateId } from './templates';
 
 const THUMBNAILS: Record<TemplateId, { icon: IconName; tone: Tone }> = {
@@ -19,8 +20,6 @@ const THUMBNAILS: Record<TemplateId, { icon: IconName; tone: Tone }> = {
 
 /** Below this window height the thumbnails shrink, so that the title field stays in view. */
 const MIN_HEIGHT_FOR_LINES = 720;
-/** Above this a template's name does not fit in half of a phone's width. */
-const MAX_FONT_SCALE_FOR_COLUMNS = 1.4;
 
 interface TemplateCardProps {
   templateId: TemplateId;
@@ -36,8 +35,8 @@ export function TemplateCard({
   const { t } = useTranslation();
   const styles = useStyles();
   const colors = useColors();
-  const { height, fontScale } = useWindowDimensions();
-  const hasLines = height >= MIN_HEIGHT_FOR_LINES;
+  const hasLargeText = useHasLargeText();
+  const hasLines = useWindowDimensions().height >= MIN_HEIGHT_FOR_LINES;
   const { icon, tone } = THUMBNAILS[templateId];
   const lineStyle = [styles.line, { backgroundColor: colors[tone] }];
 
@@ -46,11 +45,7 @@ export function TemplateCard({
       role="radio"
       aria-checked={isSelected}
       onPress={onSelect}
-      style={[
-        styles.card,
-        fontScale > MAX_FONT_SCALE_FOR_COLUMNS && styles.fullWidthCard,
-        isSelected && styles.selectedCard,
-      ]}
+      style={[styles.card, hasLargeText && styles.fullWidthCard, isSelected && styles.selectedCard]}
     >
       <View style={[styles.thumbnail, { backgroundColor: colors[`${tone}Container`] }]}>
         <Icon name={icon} size={26} color={tone} />
