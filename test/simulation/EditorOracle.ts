@@ -1,9 +1,11 @@
 import assert from 'node:assert/strict';
 
+import type { ConflictSummary } from '../../src/domain/changes/summarizeConflict';
 import type { Form } from '../../src/domain/forms/types';
 import type { BatchUpdate } from '../../src/lib/api/formsApi';
 import type { FormState } from '../../src/services/forms/types';
 import { FakeFormsServer } from '../support/fakeFormsApi';
+import { checkConflictSheet } from './checkConflictSheet';
 import { checkReapply } from './checkReapply';
 import { listFacts, listPictures, serializeContent } from './formFacts';
 
@@ -92,7 +94,7 @@ export class EditorOracle {
   }
 
   /** Call when Reapply is pressed. Call the result with the state directly after it succeeds. */
-  observeReapply({ baseForm, form, remoteForm }: FormState) {
+  observeReapply({ baseForm, form, remoteForm }: FormState, summary: ConflictSummary) {
     const ambiguousPaths = this.sentPathsByBaseContent.get(serializeContent(baseForm)) ?? new Set();
     const unacknowledgedForm = this.hasDiscardedEdits
       ? null
@@ -101,7 +103,7 @@ export class EditorOracle {
     return (state: FormState, droppedOpCount: number) => {
       // Otherwise the conflict ended by itself, because the co-editor reverted the change.
       if (hasSameContent(state.baseForm, remoteForm!)) {
-        checkReapply({
+        const reapply = {
           base: listFacts(baseForm),
           ancestor: listFacts(unacknowledgedForm ?? baseForm),
           local: listFacts(form),
@@ -109,7 +111,9 @@ export class EditorOracle {
           result: listFacts(state.form),
           ambiguousPaths,
           droppedOpCount,
-        });
+        };
+        checkReapply(reapply);
+        checkConflictSheet(summary, reapply);
       }
     };
   }

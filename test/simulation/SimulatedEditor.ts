@@ -1,6 +1,7 @@
 import type { Clock } from '@sinonjs/fake-timers';
 
 import { type Database, openDatabase } from '../../src/db/database';
+import { summarizeConflict } from '../../src/domain/changes/summarizeConflict';
 import type { FormEdit } from '../../src/domain/ops/types';
 import { createConnectionStore } from '../../src/services/connectionStore';
 import { createFormsService } from '../../src/services/forms/formsService';
@@ -96,12 +97,14 @@ export class SimulatedEditor {
   }
 
   async reapplyEdits() {
-    if (!this.state.remoteForm) {
+    const { remoteForm } = this.state;
+    if (!remoteForm) {
       return;
     }
-    const checkResult = this.oracle.observeReapply(this.state);
+    const summary = summarizeConflict(this.state, remoteForm);
+    const checkResult = this.oracle.observeReapply(this.state, summary);
     await this.runUserAction(async () => {
-      const result = await this.forms.reapplyEdits(this.localId);
+      const result = await this.forms.reapplyEdits(this.localId, remoteForm);
       if (result.status === 'reapplied') {
         checkResult(this.state, result.droppedOpCount);
       }

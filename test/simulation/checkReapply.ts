@@ -17,7 +17,7 @@ export interface Reapply {
 /** Google's rules tie these to other fields, so a merge of two edits to an item may rewrite them. */
 const REPAIRABLE_PATH_PATTERN = /goTo|\/grading\/|\/options\/(other|order)/;
 /** Edits to a whole list, which still take effect if one of its entries is gone. */
-const LIST_WIDE_FACT_PATTERN = /\/questions\/\w+\/required=|=NEXT_SECTION$/;
+export const LIST_WIDE_FACT_PATTERN = /\/questions\/\w+\/required=|=NEXT_SECTION$/;
 const QUIZ_PATH = '/settings/quizSettings/isQuiz';
 
 /** Checks that each local edit is in the result or was reported dropped, and no remote one is lost. */

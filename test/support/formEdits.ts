@@ -35,6 +35,12 @@ export function setOptions(itemId: string, values: (string | ChoiceOption)[]) {
   return patchQuestion(itemId, { choiceQuestion: { type: 'RADIO', options } });
 }
 
+export function setAnswerKey(value: string) {
+  return patchQuestion(ID_B, {
+    grading: { pointValue: 1, correctAnswers: { answers: [{ value }] } },
+  });
+}
+
 export function listTitles(form: Form) {
   return form.items.map((item) => item.title);
 }
@@ -45,4 +51,8 @@ export function listOptions(item: Item | undefined) {
 
 export function buildPendingOps(form: Form, ...edits: FormEdit[]) {
   return chainEdits(...edits)(form).map((op) => createPendingOp(op, 0));
+}
+
+export function buildOpQueue(baseForm: Form, edit: FormEdit) {
+  return { baseForm, pendingOps: buildPendingOps(baseForm, edit), unconfirmedBatches: [] };
 }

@@ -1,8 +1,9 @@
 import { openDatabase } from '../../src/db/database';
+import type { ApiErrorCode } from '../../src/domain/errorCodes';
 import type { Form } from '../../src/domain/forms/types';
 import { buildBatchRequests } from '../../src/domain/ops/buildBatchRequests';
 import type { FormEdit } from '../../src/domain/ops/types';
-import { ApiError, type ApiErrorCode } from '../../src/lib/api/ApiError';
+import { ApiError } from '../../src/lib/api/ApiError';
 import { createConnectionStore } from '../../src/services/connectionStore';
 import { createFormsService } from '../../src/services/forms/formsService';
 import { type ApiMethod, createFakeFormsApi, FakeFormsServer } from './fakeFormsApi';

@@ -1,43 +1,32 @@
 import { type ReactElement, useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
 
+import { SPACING } from '../../config/layout';
 import type { FormChange } from '../../domain/changes/listFormChanges';
 import { summarizeConflict } from '../../domain/changes/summarizeConflict';
 import type { Form } from '../../domain/forms/types';
-import { rebaseOps } from '../../domain/ops/rebaseOps';
+import type { OpQueue } from '../../domain/ops/formRecord';
 import { mayOverwriteSwappedImage } from '../../domain/ops/reconcileForm';
-import type { PendingOp } from '../../domain/ops/types';
 import { Banner } from '../Banner';
 import { SectionLabel } from '../SectionLabel';
 import { describeChange, type EditDescription } from './describeChange';
 import { EditList } from './EditList';
 import { OverlapComparison } from './OverlapComparison';
 
-export interface Conflict {
-  baseForm: Form;
-  localForm: Form;
+export interface Conflict extends OpQueue {
   remoteForm: Form;
-  pendingOps: readonly PendingOp[];
 }
 
-export function ConflictDetails({
-  baseForm,
-  localForm,
-  remoteForm,
-  pendingOps,
-}: Conflict): ReactElement {
+export function ConflictDetails({ conflict }: { conflict: Conflict }): ReactElement {
   const { t } = useTranslation();
-  const { overlaps, remoteChanges, localChanges } = useMemo(
-    () => summarizeConflict(baseForm, localForm, remoteForm),
-    [baseForm, localForm, remoteForm],
-  );
-  const { droppedOps } = useMemo(
-    () => rebaseOps(pendingOps, baseForm, remoteForm),
-    [pendingOps, baseForm, remoteForm],
+  const { forms, overlaps, remoteChanges, localChanges, droppedOps } = useMemo(
+    () => summarizeConflict(conflict, conflict.remoteForm),
+    [conflict],
   );
 
   function describeRemoteChange(change: FormChange): EditDescription {
-    const description = describeChange(change, remoteForm);
+    const description = describeChange(change, forms.remote);
     const count = droppedOps.filter(
       ({ op }) => change.type === 'deleted' && 'itemId' in op && op.itemId === change.item.itemId,
     ).length;
@@ -48,18 +37,17 @@ export function ConflictDetails({
 
   return (
     <>
-      {mayOverwriteSwappedImage(pendingOps, baseForm, remoteForm) && (
+      {mayOverwriteSwappedImage(conflict.pendingOps, conflict.baseForm, forms.remote) && (
         <Banner icon="image-outline" message={t('sync.conflict.imageWarning')} />
       )}
-      {overlaps.length > 0 && <SectionLabel>{t('sync.conflict.overlaps')}</SectionLabel>}
-      {overlaps.map((overlap, index) => (
-        <OverlapComparison
-          key={index}
-          overlap={overlap}
-          localForm={localForm}
-          remoteForm={remoteForm}
-        />
-      ))}
+      {overlaps.length > 0 && (
+        <View style={styles.overlaps}>
+          <SectionLabel>{t('sync.conflict.overlaps')}</SectionLabel>
+          {overlaps.map((overlap, index) => (
+            <OverlapComparison key={index} overlap={overlap} forms={forms} />
+          ))}
+        </View>
+      )}
       <EditList
         heading={t('sync.conflict.remoteChanges')}
         tone="violet"
@@ -68,8 +56,12 @@ export function ConflictDetails({
       <EditList
         heading={t('sync.conflict.localChanges')}
         tone="primary"
-        edits={localChanges.map((change) => describeChange(change, localForm))}
+        edits={localChanges.map((change) => describeChange(change, forms.local))}
       />
     </>
   );
 }
+
+const styles = StyleSheet.create({
+  overlaps: { gap: SPACING.md, marginTop: SPACING.xs },
+});

@@ -38,11 +38,12 @@ function LatestConflict(): ReactElement | null {
   if (conflict && conflict !== latestConflict) {
     setLatestConflict(conflict);
   }
-  return latestConflict && <ConflictDetails {...latestConflict} />;
+  return latestConflict && <ConflictDetails conflict={latestConflict} />;
 }
 
-function selectConflict({ baseForm, form, remoteForm, pendingOps }: FormState): Conflict | null {
-  return remoteForm && { baseForm, localForm: form, remoteForm, pendingOps };
+function selectConflict(state: FormState): Conflict | null {
+  const { baseForm, pendingOps, unconfirmedBatches, remoteForm } = state;
+  return remoteForm && { baseForm, pendingOps, unconfirmedBatches, remoteForm };
 }
 
 /** `useConflictPrompt` closes the sheet once either choice has ended the conflict. */
@@ -52,12 +53,19 @@ function ConflictChoices(): ReactElement {
   const localId = useFormLocalId();
   const { requestConfirmation, showSnackbar } = useOverlays();
   const pendingOpCount = useFormState((state) => state.pendingOps.length);
+  const remoteForm = useFormState((state) => state.remoteForm);
+  // It does not follow refreshes: one can update the sheet just before the user presses Reapply.
+  const [reviewedForm, setReviewedForm] = useState(remoteForm);
   const [hasChangedAgain, setHasChangedAgain] = useState(false);
 
   const [reapplyEdits, isReapplying] = useAsyncAction(async () => {
+    if (!reviewedForm) {
+      return;
+    }
     setHasChangedAgain(false);
-    const result = await forms.reapplyEdits(localId);
+    const result = await forms.reapplyEdits(localId, reviewedForm);
     if (result.status === 'changedAgain') {
+      setReviewedForm(result.remoteForm);
       setHasChangedAgain(true);
     } else {
       showSnackbar({ message: t('sync.conflict.reapplied', { count: result.droppedOpCount }) });

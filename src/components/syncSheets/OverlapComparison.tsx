@@ -5,35 +5,37 @@ import { StyleSheet, View } from 'react-native';
 
 import { RADIUS, SPACING } from '../../config/layout';
 import { useColors } from '../../context/ThemeContext';
-import type { Overlap } from '../../domain/changes/summarizeConflict';
-import type { Form } from '../../domain/forms/types';
+import type { ConflictForms, Overlap } from '../../domain/changes/summarizeConflict';
 import { getShortItemTitle } from '../formItems/getItemTitle';
 import { Text } from '../Text';
-import { describeReapplyOutcome, formatChangeValue, getChangeSubject } from './describeChange';
+import { formatChangeValue, getChangeSubject } from './describeChange';
+
+/** The diff is quadratic in this. Texts that differ by more tokens are shown with no bold words. */
+const MAX_EDIT_DISTANCE = 100;
 
 interface OverlapComparisonProps {
   overlap: Overlap;
-  localForm: Form;
-  remoteForm: Form;
+  forms: ConflictForms;
 }
 
 /** Both versions of something that was changed online and on this device. */
-export function OverlapComparison({
-  overlap,
-  localForm,
-  remoteForm,
-}: OverlapComparisonProps): ReactElement {
+export function OverlapComparison({ overlap, forms }: OverlapComparisonProps): ReactElement {
   const { t } = useTranslation();
-  const { remoteChange, localChange } = overlap;
-  const remoteText = formatChangeValue(remoteChange, remoteForm);
-  const localText = formatChangeValue(localChange, localForm);
+  const { remoteChange, localChange, mergedChange, outcome } = overlap;
+  const remoteText = formatChangeValue(remoteChange, forms.remote);
+  const localText = formatChangeValue(localChange, forms.local);
+  const mergedText = formatChangeValue(mergedChange, forms.merged);
+  const subject = getChangeSubject(
+    remoteChange,
+    outcome === 'deletes' ? forms.remote : forms.merged,
+  );
   const field = 'field' in remoteChange ? remoteChange.field : null;
   const emptyText = t(field === 'settings' ? 'sync.value.changed' : 'sync.value.none');
 
   return (
     <View style={styles.overlap}>
       <View>
-        <Text variant="control">{getChangeSubject(remoteChange, remoteForm)}</Text>
+        <Text variant="control">{subject}</Text>
         {'item' in remoteChange && field !== 'title' && (
           <Text variant="caption" color="textSecondary">
             {getShortItemTitle(remoteChange.item)}
@@ -45,7 +47,7 @@ export function OverlapComparison({
         <Version side="local" text={localText || emptyText} otherText={remoteText} />
       </View>
       <Text variant="caption" color="textSecondary">
-        {describeReapplyOutcome(overlap)}
+        {t(`sync.conflict.outcome.${outcome}`, { value: mergedText || emptyText })}
       </Text>
     </View>
   );
@@ -62,7 +64,8 @@ function Version({ side, text, otherText }: VersionProps): ReactElement {
   const { t } = useTranslation();
   const tone = side === 'remote' ? 'violet' : 'primary';
   const backgroundColor = useColors()[`${tone}Container`];
-  const parts = diffWordsWithSpace(otherText, text).filter((part) => !part.removed);
+  const diff = diffWordsWithSpace(otherText, text, { maxEditLength: MAX_EDIT_DISTANCE });
+  const parts = diff?.filter((part) => !part.removed) ?? [{ value: text, added: false }];
   return (
     <View accessible testID={`conflict-${side}`} style={[styles.version, { backgroundColor }]}>
       <Text variant="sectionLabel" color={tone}>
@@ -80,7 +83,7 @@ function Version({ side, text, otherText }: VersionProps): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  overlap: { gap: SPACING.sm },
+  overlap: { gap: SPACING.sm, marginBottom: SPACING.xs },
   versions: { flexDirection: 'row', gap: 10 },
   version: { flex: 1, gap: SPACING.xs, padding: SPACING.md, borderRadius: RADIUS.field },
 });

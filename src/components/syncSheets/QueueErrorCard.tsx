@@ -5,14 +5,14 @@ import { useTranslation } from 'react-i18next';
 import { useAccountServices } from '../../context/AccountContext';
 import { useFormLocalId } from '../../context/FormContext';
 import { useOverlays } from '../../context/OverlayContext';
+import type { AppErrorCode } from '../../domain/errorCodes';
 import { useAsyncAction } from '../../hooks/useAsyncAction';
 import type { SheetControl } from '../../hooks/useSheet';
-import type { SyncErrorCode } from '../../services/forms/types';
 import { isAccessErrorCode } from '../../services/sync/syncErrors';
 import { ErrorCard } from './ErrorCard';
 
 interface QueueErrorCardProps {
-  errorCode: SyncErrorCode;
+  errorCode: AppErrorCode;
   control: SheetControl;
 }
 

@@ -1,5 +1,4 @@
 import type { FormChange } from '../../domain/changes/listFormChanges';
-import type { Overlap } from '../../domain/changes/summarizeConflict';
 import { getItemType } from '../../domain/forms/itemTypes';
 import { isItemRequired, isQuestionItem } from '../../domain/forms/questions';
 import type { Form, Item } from '../../domain/forms/types';
@@ -80,15 +79,6 @@ export function getChangeSubject(change: FormChange, form: Form): string {
   }
   const field = change.type === 'itemField' ? change.field : 'position';
   return `${getItemName(change.item, form)} · ${i18n.t(`sync.itemField.${field}`)}`;
-}
-
-export function describeReapplyOutcome({ localChange }: Overlap): string {
-  if (localChange.type === 'deleted') {
-    return i18n.t('sync.conflict.reapplyDeletes');
-  }
-  const isList =
-    localChange.type === 'itemField' && ['options', 'rows', 'columns'].includes(localChange.field);
-  return i18n.t(isList ? 'sync.conflict.reapplyMerges' : 'sync.conflict.reapplyKeeps');
 }
 
 /** "Question 2", or the type of an item that is not a question. */

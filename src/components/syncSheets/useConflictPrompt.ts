@@ -1,6 +1,8 @@
 import { useIsFocused } from '@react-navigation/native';
 import { useEffect, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
+import { Keyboard } from 'react-native';
+import { useKeyboardState } from 'react-native-keyboard-controller';
 import { useStore } from 'zustand';
 
 import { useOverlays } from '../../context/OverlayContext';
@@ -10,7 +12,7 @@ import type { SheetControl } from '../../hooks/useSheet';
 /** Longer than the interval between one sheet closing and its callback opening the next. */
 const OPEN_DELAY_MS = 150;
 
-/** Opens the Conflict sheet once per conflict, when no other modal is open, and closes it after. */
+/** Opens the Conflict sheet once per conflict, when no modal or keyboard is open, and closes it. */
 export function useConflictPrompt({ isOpen, open, close }: SheetControl): void {
   const { t } = useTranslation();
   const { store, showSnackbar, dismissSnackbar } = useOverlays();
@@ -20,6 +22,8 @@ export function useConflictPrompt({ isOpen, open, close }: SheetControl): void {
     (state) =>
       state.hostIds.length > 1 || state.confirmation !== null || state.systemModalCount > 0,
   );
+  // In a tablet's pane, a keystroke could otherwise land on Reapply.
+  const isUserBusy = useKeyboardState((state) => state.isVisible) || hasModal;
   const isFocused = useIsFocused();
   const hasOpenedRef = useRef(false);
 
@@ -31,8 +35,9 @@ export function useConflictPrompt({ isOpen, open, close }: SheetControl): void {
       }
     } else if (isOpen) {
       hasOpenedRef.current = true;
-      // This ends an offer to undo, whose ops either choice would replace.
+      // These end an offer to undo and a field's draft, which either choice would make stale.
       dismissSnackbar();
+      Keyboard.dismiss();
     }
   }, [hasConflict, isOpen, close, dismissSnackbar]);
 
@@ -40,11 +45,11 @@ export function useConflictPrompt({ isOpen, open, close }: SheetControl): void {
     if (!hasConflict || !isFocused || hasOpenedRef.current) {
       return undefined;
     }
-    if (hasModal) {
+    if (isUserBusy) {
       showSnackbar({ message: t('sync.conflict.waiting') });
       return undefined;
     }
     const timer = setTimeout(open, OPEN_DELAY_MS);
     return () => clearTimeout(timer);
-  }, [hasConflict, isFocused, hasModal, open, showSnackbar, t]);
+  }, [hasConflict, isFocused, isUserBusy, open, showSnackbar, t]);
 }

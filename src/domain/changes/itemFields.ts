@@ -1,13 +1,17 @@
+import { compact } from 'es-toolkit';
+
 import { getBranchTarget, hasCustomBranch } from '../forms/itemEdits/branchEdits';
+import { mapOptions } from '../forms/itemEdits/editAnswer';
 import { getCorrectAnswers } from '../forms/itemEdits/gradingEdits';
 import { getLabels, getOptions, hasOtherOption } from '../forms/itemEdits/labels';
+import { omitBranch } from '../forms/itemEdits/normalizeQuestions';
 import { isShuffled } from '../forms/itemEdits/questionEdits';
 import { getItemType } from '../forms/itemTypes';
 import { getItemPoints, isItemRequired } from '../forms/questions';
 import type { Item } from '../forms/types';
 import { isSameValue } from '../ops/fieldChanges';
 
-const NAMED_FIELDS = [
+const ITEM_FIELDS = [
   'title',
   'description',
   'type',
@@ -23,28 +27,33 @@ const NAMED_FIELDS = [
   'feedback',
   'image',
   'altText',
+  'settings',
 ] as const;
 
-type NamedField = (typeof NAMED_FIELDS)[number];
-
 /** A part of an item as a user would name it. `settings` stands for everything else. */
-export type ItemField = NamedField | 'settings';
+export type ItemField = (typeof ITEM_FIELDS)[number];
 
 export function listChangedFields(oldItem: Item, newItem: Item): ItemField[] {
   if (isSameValue(oldItem, newItem)) {
     return [];
   }
-  const changedFields = NAMED_FIELDS.filter((field) => !hasSameField(oldItem, newItem, field));
-  return changedFields.length > 0 ? changedFields : ['settings'];
-}
-
-export function hasSameField(leftItem: Item, rightItem: Item, field: ItemField): boolean {
-  return isSameValue(getFieldValue(leftItem, field), getFieldValue(rightItem, field));
+  const changedFields = ITEM_FIELDS.filter(
+    (field) => !isSameValue(getFieldValue(oldItem, field), getFieldValue(newItem, field)),
+  );
+  // Google may add fields that this app does not know.
+  const isUnknownChange =
+    changedFields.length === 0 && !isSameValue(omitBranches(oldItem), omitBranches(newItem));
+  return isUnknownChange ? ['settings'] : changedFields;
 }
 
 export function listFeedbackTexts(item: Item): string[] {
   const { whenRight, whenWrong, generalFeedback } = item.questionItem?.question.grading ?? {};
   return [whenRight, whenWrong, generalFeedback].flatMap((feedback) => feedback?.text ?? []);
+}
+
+/** An option with no branch and one with NEXT_SECTION differ in JSON only. */
+function omitBranches(item: Item): Item {
+  return mapOptions(item, (options) => options.map(omitBranch));
 }
 
 function getFieldValue(item: Item, field: ItemField): unknown {
@@ -60,6 +69,7 @@ function getFieldValue(item: Item, field: ItemField): unknown {
     case 'options':
       return { labels: getLabels(item, field), hasOther: hasOtherOption(item) };
     case 'rows':
+      return item.questionGroupItem?.questions.map((row) => [row.questionId, row.rowQuestion]);
     case 'columns':
       return getLabels(item, field);
     case 'range':
@@ -81,6 +91,27 @@ function getFieldValue(item: Item, field: ItemField): unknown {
     case 'altText':
       return item.imageItem?.image.altText;
     case 'settings':
-      return item;
+      return getOtherSettings(item);
   }
+}
+
+function getOtherSettings(item: Item): object {
+  const { questionItem, questionGroupItem, imageItem, videoItem } = item;
+  const { dateQuestion, timeQuestion, fileUploadQuestion, grading } = questionItem?.question ?? {};
+  const feedbacks = [grading?.whenRight, grading?.whenWrong, grading?.generalFeedback];
+  const rows = questionGroupItem?.questions ?? [];
+  const optionalRows = isItemRequired(item) ? rows.filter((row) => !row.required) : [];
+  return {
+    ...dateQuestion,
+    ...timeQuestion,
+    ...fileUploadQuestion,
+    ...videoItem,
+    ...imageItem?.image.properties,
+    images: compact(
+      [questionItem, questionGroupItem, ...getOptions(item)].map((part) => part?.image),
+    ),
+    feedbackMaterial: feedbacks.flatMap((feedback) => feedback?.material ?? []),
+    optionalRowIds: optionalRows.map((row) => row.questionId),
+    rowAnswerKeys: rows.flatMap((row) => row.grading?.correctAnswers ?? []),
+  };
 }

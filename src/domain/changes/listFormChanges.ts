@@ -63,7 +63,7 @@ function listItemFieldChanges(oldItem: Item, item: Item): FormChange[] {
   return listChangedFields(oldItem, item).map((field) => ({ type: 'itemField', item, field }));
 }
 
-function getFormFields(form: Form): FormFields {
+export function getFormFields(form: Form): FormFields {
   return { ...getEditableInfo(form), ...getEditableSettings(form) };
 }
 

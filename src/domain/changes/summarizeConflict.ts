@@ -1,63 +1,161 @@
-import type { Form } from '../forms/types';
-import { hasSameField } from './itemFields';
-import { type FormChange, listFormChanges } from './listFormChanges';
+import { differenceBy, uniqBy } from 'es-toolkit';
 
+import type { Form } from '../forms/types';
+import { findItem } from '../ops/formContent';
+import { applyPendingOps, type OpQueue } from '../ops/formRecord';
+import { rebaseOps } from '../ops/rebaseOps';
+import type { PendingOp } from '../ops/types';
+import { type FormChange, getFormFields, listFormChanges } from './listFormChanges';
+
+export type ReapplyOutcome = 'keepsLocal' | 'keepsRemote' | 'merges' | 'deletes';
+
+/** A part of the form in which Reapply cannot keep the change of one side, or of either. */
 export interface Overlap {
   remoteChange: FormChange;
   localChange: FormChange;
+  mergedChange: FormChange;
+  outcome: ReapplyOutcome;
+}
+
+export interface ConflictForms {
+  local: Form;
+  remote: Form;
+  /** The result of Reapply. */
+  merged: Form;
 }
 
 export interface ConflictSummary {
-  /** Online changes that reapplying would replace or merge with. */
+  forms: ConflictForms;
   overlaps: Overlap[];
   remoteChanges: FormChange[];
+  /** Includes the changes that both sides have, such as those of an unconfirmed batch. */
   localChanges: FormChange[];
+  droppedOps: PendingOp[];
 }
 
-/** Each change appears either in an overlap or in the list of its side. */
-export function summarizeConflict(
-  baseForm: Form,
-  localForm: Form,
-  remoteForm: Form,
-): ConflictSummary {
-  const remoteChanges = listFormChanges(baseForm, remoteForm);
-  const localChanges = listFormChanges(baseForm, localForm);
-  const overlaps = remoteChanges.flatMap((remoteChange) =>
-    localChanges
-      .filter((localChange) => isOverlap(remoteChange, localChange))
-      .map((localChange) => ({ remoteChange, localChange })),
-  );
-  const overlappingChanges = new Set(
-    overlaps.flatMap(({ remoteChange, localChange }) => [remoteChange, localChange]),
-  );
+/** Runs the rebase and describes its result, so that the summary cannot disagree with Reapply. */
+export function summarizeConflict(queue: OpQueue, remoteForm: Form): ConflictSummary {
+  const { pendingOps, droppedOps } = rebaseOps(queue, remoteForm);
+  const forms = {
+    local: applyPendingOps(queue.baseForm, queue.pendingOps),
+    remote: remoteForm,
+    merged: applyPendingOps(remoteForm, pendingOps),
+  };
+  const remoteChanges = listFormChanges(queue.baseForm, forms.remote).filter(isComparable);
+  const localChanges = listFormChanges(queue.baseForm, forms.local);
+  const overlaps = [
+    ...listFieldOverlaps(remoteChanges, localChanges, forms),
+    ...listStructureOverlaps(remoteChanges, localChanges, forms),
+  ];
+  const overlappingChanges = overlaps.flatMap((overlap) => [
+    overlap.remoteChange,
+    overlap.localChange,
+  ]);
   return {
+    forms,
     overlaps,
-    remoteChanges: remoteChanges.filter((change) => !overlappingChanges.has(change)),
-    localChanges: localChanges.filter((change) => !overlappingChanges.has(change)),
+    remoteChanges: differenceBy(
+      remoteChanges,
+      [...overlappingChanges, ...localChanges],
+      getChangeKey,
+    ),
+    localChanges: differenceBy(localChanges, overlappingChanges, getChangeKey),
+    droppedOps,
   };
 }
 
-function isOverlap(remote: FormChange, local: FormChange): boolean {
-  if (remote.type === 'formField') {
-    return (
-      local.type === 'formField' && local.field === remote.field && local.value !== remote.value
-    );
+function listFieldOverlaps(
+  remoteChanges: FormChange[],
+  localChanges: FormChange[],
+  forms: ConflictForms,
+): Overlap[] {
+  const remoteLosses = listFormChanges(forms.merged, forms.remote);
+  const localLosses = listFormChanges(forms.merged, forms.local);
+  const lostChanges = [
+    ...remoteLosses.filter((loss) => includesField(remoteChanges, loss)),
+    ...localLosses.filter((loss) => includesField(localChanges, loss)),
+  ];
+
+  function getOutcome(change: FormChange): ReapplyOutcome {
+    if (!includesChange(localLosses, change)) {
+      return 'keepsLocal';
+    }
+    return includesChange(remoteLosses, change) ? 'merges' : 'keepsRemote';
   }
-  if (local.type === 'formField' || local.item.itemId !== remote.item.itemId) {
-    return false;
+
+  return uniqBy(lostChanges.filter(isComparable), getChangeKey).map((change) => {
+    const mergedChange = readField(change, forms.merged);
+    return {
+      // The side that lacks a new item shows the value that its other changes force on it.
+      remoteChange: readField(mergedChange, forms.remote),
+      localChange: readField(mergedChange, forms.local),
+      mergedChange,
+      outcome: getOutcome(change),
+    };
+  });
+}
+
+/** Online edits to an item that was deleted locally, and items that the sides moved differently. */
+function listStructureOverlaps(
+  remoteChanges: FormChange[],
+  localChanges: FormChange[],
+  forms: ConflictForms,
+): Overlap[] {
+  const isReordered = listFormChanges(forms.remote, forms.merged).some(
+    ({ type }) => type === 'moved',
+  );
+  return remoteChanges.flatMap((remoteChange): Overlap[] => {
+    if (remoteChange.type === 'formField' || remoteChange.type === 'deleted') {
+      return [];
+    }
+    if (!findItem(forms.merged, remoteChange.item.itemId)) {
+      const deletion: FormChange = { type: 'deleted', item: remoteChange.item };
+      return [{ remoteChange, localChange: deletion, mergedChange: deletion, outcome: 'deletes' }];
+    }
+    const isMovedByBoth =
+      remoteChange.type === 'moved' && includesChange(localChanges, remoteChange);
+    return isMovedByBoth && isReordered
+      ? [
+          {
+            remoteChange,
+            localChange: remoteChange,
+            mergedChange: remoteChange,
+            outcome: 'keepsLocal',
+          },
+        ]
+      : [];
+  });
+}
+
+/** Google returns no `sourceUri`, so a picture cannot be compared with the online one. */
+function isComparable(change: FormChange): boolean {
+  return change.type !== 'itemField' || change.field !== 'image';
+}
+
+/** Whether `changes` set the field of `change`, directly or by adding its item. */
+function includesField(changes: FormChange[], change: FormChange): boolean {
+  if (change.type === 'itemField' && includesChange(changes, { ...change, type: 'added' })) {
+    return true;
   }
-  switch (local.type) {
-    case 'added':
-      return false;
-    case 'deleted':
-      return remote.type === 'itemField';
-    case 'moved':
-      return remote.type === 'moved';
-    case 'itemField':
-      return (
-        remote.type === 'itemField' &&
-        remote.field === local.field &&
-        !hasSameField(remote.item, local.item, local.field)
-      );
+  return 'field' in change && includesChange(changes, change);
+}
+
+function includesChange(changes: FormChange[], change: FormChange): boolean {
+  const key = getChangeKey(change);
+  return changes.some((other) => getChangeKey(other) === key);
+}
+
+/** `change` with the value that its field has in `form`, if `form` has its item. */
+function readField(change: FormChange, form: Form): FormChange {
+  return change.type === 'formField'
+    ? { ...change, value: getFormFields(form)[change.field] }
+    : { ...change, item: findItem(form, change.item.itemId) ?? change.item };
+}
+
+/** Identifies what was changed, whatever the new value. */
+function getChangeKey(change: FormChange): string {
+  if (change.type === 'formField') {
+    return change.field;
   }
+  return `${change.item.itemId}/${change.type === 'itemField' ? change.field : change.type}`;
 }

@@ -2,7 +2,7 @@ import { dropRightWhile, partition } from 'es-toolkit';
 
 import type { Form } from '../forms/types';
 import { anchorOps } from './anchorOps';
-import { applyPendingOps, type FormRecord } from './formRecord';
+import { applyPendingOps, type FormRecord, type OpQueue } from './formRecord';
 import type { PendingOp } from './types';
 
 export interface QueueSplit {
@@ -11,8 +11,8 @@ export interface QueueSplit {
 }
 
 /** Applying `batchOps` and then `remainingOps` to the base form gives the displayed form. */
-export function splitQueue(record: FormRecord, batchOpIds: readonly string[]): QueueSplit {
-  const { baseForm, pendingOps } = record;
+export function splitQueue(queue: OpQueue, batchOpIds: readonly string[]): QueueSplit {
+  const { baseForm, pendingOps } = queue;
   const opIds = new Set(batchOpIds);
   const isInBatch = ({ opId }: PendingOp): boolean => opIds.has(opId);
 
@@ -29,8 +29,8 @@ export function splitQueue(record: FormRecord, batchOpIds: readonly string[]): Q
   return { batchOps, remainingOps: [...skippedOps, ...laterOps] };
 }
 
-export function applyBatch(record: FormRecord, batchOpIds: readonly string[]): Form {
-  return applyPendingOps(record.baseForm, splitQueue(record, batchOpIds).batchOps);
+export function applyBatch(queue: OpQueue, batchOpIds: readonly string[]): Form {
+  return applyPendingOps(queue.baseForm, splitQueue(queue, batchOpIds).batchOps);
 }
 
 /** Removes a committed batch from the queue. `committedForm` is the base form plus that batch. */

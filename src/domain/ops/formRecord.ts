@@ -1,4 +1,5 @@
 import type { components } from '../../generated/api';
+import type { AppErrorCode } from '../errorCodes';
 import { isQuizForm } from '../forms/questions';
 import type { Form } from '../forms/types';
 import { applyOps } from './applyOps';
@@ -9,15 +10,15 @@ export type PublishState = components['schemas']['PublishState'];
 
 export type SyncState = 'synced' | 'pending' | 'conflict' | 'error';
 
-export type SyncErrorCode =
-  | components['schemas']['ErrorCode']
-  | 'network_unreachable'
-  | 'network_timeout'
-  | 'storage_failed'
-  | 'unexpected_error';
+export interface OpQueue {
+  baseForm: Form;
+  pendingOps: readonly PendingOp[];
+  /** The op ids of each batch that was sent on `baseForm` and may have committed, or still may. */
+  unconfirmedBatches: readonly (readonly string[])[];
+}
 
 /** Everything that the device stores about one form. Times are epoch milliseconds. */
-export interface FormRecord {
+export interface FormRecord extends OpQueue {
   localId: string;
   /** Google's id; `null` until the form is created there. */
   formId: string | null;
@@ -25,18 +26,14 @@ export interface FormRecord {
   isCreateSent: boolean;
   /** `false` for a Drive file that was never fetched, whose `baseForm` is a placeholder. */
   hasContent: boolean;
-  baseForm: Form;
   /** Google's version while it conflicts with `pendingOps`. */
   remoteForm: Form | null;
-  pendingOps: readonly PendingOp[];
-  /** The op ids of each batch that was sent on `baseForm` and may have committed, or still may. */
-  unconfirmedBatches: readonly (readonly string[])[];
   /** Drive's `modifiedTime`, read before `baseForm` was fetched. */
   driveModifiedTime: string | null;
   fileName: string | null;
   isRenamePending: boolean;
   canEdit: boolean;
-  errorCode: SyncErrorCode | null;
+  errorCode: AppErrorCode | null;
   lastEditedAt: number;
   lastSyncedAt: number | null;
 }

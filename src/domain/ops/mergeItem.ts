@@ -2,7 +2,7 @@ import { omit } from 'es-toolkit';
 import get from 'es-toolkit/compat/get';
 
 import { getBranchTarget } from '../forms/itemEdits/branchEdits';
-import { getOptions } from '../forms/itemEdits/labels';
+import { getOptions, hasOtherOption } from '../forms/itemEdits/labels';
 import type { Form, Item } from '../forms/types';
 import { diffFields, isSameValue } from './fieldChanges';
 import { mapQuestions } from './mapQuestions';
@@ -37,11 +37,16 @@ export function mergeItem(versions: Versions<Item>, form: Form): Item {
 
 /** Whether a local change no longer applies, such as an option of what is now a text question. */
 export function hasDroppedChange(versions: Versions<Item>, form: Form): boolean {
+  const mergedItem = mergeVersions(versions);
   const validItem = mergeItem(versions, form);
-  const hasDroppedField = diffFields(versions.remote, mergeVersions(versions)).some(
-    ({ path, oldValue }) => isSameValue(oldValue, get(validItem, path), path),
+  const hasDroppedField = diffFields(versions.remote, mergedItem).some(({ path, oldValue }) =>
+    isSameValue(oldValue, get(validItem, path), path),
   );
-  return hasDroppedField || hasDroppedEntry(mapVersions(versions, indexEntryValues));
+  const hasDroppedOther =
+    !hasOtherOption(versions.remote) && hasOtherOption(mergedItem) && !hasOtherOption(validItem);
+  return (
+    hasDroppedField || hasDroppedOther || hasDroppedEntry(mapVersions(versions, indexEntryValues))
+  );
 }
 
 /** Whether this device renamed a row, or branched an option, that is gone at Google. */

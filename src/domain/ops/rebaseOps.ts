@@ -1,26 +1,27 @@
-import { partition } from 'es-toolkit';
+import { difference, intersection, partition } from 'es-toolkit';
 
+import { listChangedFields } from '../changes/itemFields';
 import type { Form, Item } from '../forms/types';
+import { applyBatch } from './acknowledgeBatch';
 import { anchorOps } from './anchorOps';
 import { appendItems, chainEdits, updateInfo, updateItem, updateSettings } from './edits';
+import { isSameValue } from './fieldChanges';
 import { findItem, getEditableInfo, getEditableSettings, listItemIds } from './formContent';
-import { applyPendingOps } from './formRecord';
+import { applyPendingOps, type OpQueue } from './formRecord';
 import { hasDroppedChange, mergeItem } from './mergeItem';
 import { isReorderedLocally, mapVersions, mergeVersions, type Versions } from './mergeValues';
+import { listBranchTargetIds, repairItem } from './repairItem';
 import { createPendingOp, type RepairedQueue, repairOps } from './repairOps';
-import type { FormEdit, Op, PendingOp } from './types';
+import type { FormEdit, Op, UpdateItemOp } from './types';
 
 /**
- * Rewrites ops that were made on `baseForm` so that they apply to `remoteForm`. It merges their net
- * effect, so a field that was changed and changed back does not overwrite a co-editor's value.
- * `sentForms` are the results of unconfirmed batches, one of which `remoteForm` may include.
+ * Rewrites the queue's ops so that they apply to `remoteForm`, which may include an unconfirmed
+ * batch. It merges their net effect, so a field that was changed and changed back does not overwrite
+ * a co-editor's value.
  */
-export function rebaseOps(
-  pendingOps: readonly PendingOp[],
-  baseForm: Form,
-  remoteForm: Form,
-  sentForms: readonly Form[] = [],
-): RepairedQueue {
+export function rebaseOps(queue: OpQueue, remoteForm: Form): RepairedQueue {
+  const { baseForm, pendingOps } = queue;
+  const sentForms = queue.unconfirmedBatches.map((opIds) => applyBatch(queue, opIds));
   const localForm = applyPendingOps(baseForm, pendingOps);
   const forms = { bases: [baseForm, ...sentForms], local: localForm, remote: remoteForm };
 
@@ -55,11 +56,34 @@ function mergeContent(forms: Versions<Form>): FormEdit {
 }
 
 function isDropped(op: Op, forms: Versions<Form>, rebasedForm: Form): boolean {
-  if ((op.type !== 'updateItem' && op.type !== 'moveItem') || !findItem(forms.local, op.itemId)) {
+  const localItem = 'itemId' in op && findItem(forms.local, op.itemId);
+  if (!localItem) {
     return false;
   }
-  const versions = findItemVersions(forms, op.itemId);
-  return !versions || (op.type === 'updateItem' && hasDroppedChange(versions, rebasedForm));
+  const rebasedItem = findItem(rebasedForm, localItem.itemId);
+  if (!rebasedItem) {
+    return true;
+  }
+  if (op.type === 'createItem') {
+    return !isSameValue(repairItem(localItem, forms.local), repairItem(localItem, rebasedForm));
+  }
+  const versions = findItemVersions(forms, localItem.itemId);
+  if (op.type !== 'updateItem' || !versions) {
+    return false;
+  }
+  const alteredFields = intersection(
+    listChangedFields(op.oldItem, op.newItem),
+    listChangedFields(localItem, rebasedItem),
+  );
+  return (
+    alteredFields.length > 0 &&
+    (hasDroppedChange(versions, rebasedForm) || hasDroppedBranch(op, rebasedForm))
+  );
+}
+
+function hasDroppedBranch({ oldItem, newItem }: UpdateItemOp, rebasedForm: Form): boolean {
+  const newTargetIds = difference(listBranchTargetIds(newItem), listBranchTargetIds(oldItem));
+  return newTargetIds.some((itemId) => !findItem(rebasedForm, itemId));
 }
 
 function findItemVersions(forms: Versions<Form>, itemId: string): Versions<Item> | undefined {

@@ -1,5 +1,5 @@
 import type { Form } from '../forms/types';
-import { acknowledgeBatch, applyBatch, replaceBaseForm } from './acknowledgeBatch';
+import { acknowledgeBatch, applyBatch, replaceBaseForm, splitQueue } from './acknowledgeBatch';
 import { findItem, hasSameContent } from './formContent';
 import type { FormRecord } from './formRecord';
 import { isImageOverwrite } from './images';
@@ -8,15 +8,21 @@ import type { PendingOp } from './types';
 
 /** Decides what a fetched form means for the queue. A conflict sets `remoteForm`. */
 export function reconcileForm(record: FormRecord, fetchedForm: Form): FormRecord {
-  if (mayOverwriteSwappedImage(record.pendingOps, record.baseForm, fetchedForm)) {
-    return { ...record, remoteForm: fetchedForm };
-  }
-  if (hasSameContent(record.baseForm, fetchedForm)) {
-    return { ...record, baseForm: fetchedForm, remoteForm: null };
-  }
-  const committedBatch = record.unconfirmedBatches.find((opIds) =>
+  const { baseForm, unconfirmedBatches } = record;
+  const committedBatch = unconfirmedBatches.find((opIds) =>
     hasSameContent(applyBatch(record, opIds), fetchedForm),
   );
+  const unverifiedOps =
+    committedBatch && isCommitCertain(record, fetchedForm)
+      ? splitQueue(record, committedBatch).remainingOps
+      : record.pendingOps;
+  if (mayOverwriteSwappedImage(unverifiedOps, baseForm, fetchedForm)) {
+    return { ...record, remoteForm: fetchedForm };
+  }
+  // At one revision, the two can differ only where Google normalized a value of the last batch.
+  if (baseForm.revisionId === fetchedForm.revisionId || hasSameContent(baseForm, fetchedForm)) {
+    return { ...record, baseForm: fetchedForm, remoteForm: null };
+  }
   if (committedBatch) {
     return acknowledgeBatch(record, committedBatch, fetchedForm);
   }
@@ -47,5 +53,16 @@ export function mayOverwriteSwappedImage(
     pendingOps.some(
       ({ op }) => 'itemId' in op && isImageOverwrite(op) && findItem(fetchedForm, op.itemId),
     )
+  );
+}
+
+/** A co-editor could make a batch's other visible changes too, but not create its item ids. */
+function isCommitCertain(
+  { pendingOps, unconfirmedBatches }: FormRecord,
+  fetchedForm: Form,
+): boolean {
+  return (
+    unconfirmedBatches.length === 1 &&
+    pendingOps.some(({ op }) => op.type === 'createItem' && findItem(fetchedForm, op.itemId))
   );
 }

@@ -11,7 +11,7 @@ import {
   retryOp,
   setPublishState,
 } from '../sync/queueActions';
-import { holdRefreshes, refreshForm } from '../sync/refreshForm';
+import { refreshForm } from '../sync/refreshForm';
 import { addDriveFile, createForm, type FormListContext, removeForm } from './formList';
 import { createFormListStore } from './formListStore';
 import { FormRegistry } from './FormRegistry';
@@ -60,7 +60,7 @@ export async function createFormsService(dependencies: SyncDependencies): Promis
     openForm: (localId) => registry.openForm(localId),
     refreshForm: (localId) => registry.runAction(localId, refreshForm),
     holdRefreshes: (localId) =>
-      holdRefreshes(registry.getSession(localId), () => void registry.tryRefresh(localId)),
+      registry.getSession(localId).holdRefreshes(() => void registry.tryRefresh(localId)),
     setPublishState: (localId, publishState) =>
       registry.runAction(localId, (session) => setPublishState(session, publishState)),
 
@@ -75,7 +75,8 @@ export async function createFormsService(dependencies: SyncDependencies): Promis
     syncNow: (localId) => registry.syncNow(localId),
     retryOp: (localId, opId) => runAndFlush(localId, (session) => retryOp(session, opId)),
     discardOp: (localId, opId) => runAndFlush(localId, (session) => discardOp(session, opId)),
-    reapplyEdits: (localId) => runAndFlush(localId, reapplyEdits),
+    reapplyEdits: (localId, reviewedForm) =>
+      runAndFlush(localId, (session) => reapplyEdits(session, reviewedForm)),
     async discardEdits(localId) {
       await runAndFlush(localId, discardEdits);
       void registry.tryRefresh(localId);

@@ -1,15 +1,11 @@
 import type { StoreApi } from 'zustand/vanilla';
 
+import type { AppErrorCode } from '../../domain/errorCodes';
 import type { DriveFile, Form } from '../../domain/forms/types';
-import type {
-  FormSummary,
-  PublishState,
-  SyncErrorCode,
-  SyncState,
-} from '../../domain/ops/formRecord';
+import type { FormSummary, OpQueue, PublishState, SyncState } from '../../domain/ops/formRecord';
 import type { FormEdit, PendingOp } from '../../domain/ops/types';
 
-export type { FormSummary, PublishState, SyncErrorCode, SyncState };
+export type { FormSummary, PublishState, SyncState };
 
 export interface FormListState {
   /** Most recently edited first. */
@@ -23,22 +19,21 @@ export interface PendingOpWithState extends PendingOp {
   state: OpState;
 }
 
-export interface FormState {
+export interface FormState extends OpQueue {
   /** Until this is `loaded`, `form` is an empty placeholder that cannot be edited. */
   loadState: 'loading' | 'loaded' | 'failed';
-  loadErrorCode: SyncErrorCode | null;
+  loadErrorCode: AppErrorCode | null;
   /** Google's id; `null` until the form is created there. */
   formId: string | null;
   canEdit: boolean;
   /** The displayed form: `baseForm` with every pending op applied. */
   form: Form;
-  baseForm: Form;
   /** Google's version, while `syncState` is `conflict`. */
   remoteForm: Form | null;
   pendingOps: readonly PendingOpWithState[];
   syncState: SyncState;
   /** Why the whole queue stopped. A failed op has its own `errorCode`. */
-  syncErrorCode: SyncErrorCode | null;
+  syncErrorCode: AppErrorCode | null;
   isSyncing: boolean;
   /** Number of ops that the repair at launch dropped. */
   droppedOpCount: number;
@@ -55,8 +50,8 @@ export interface UndoableEdit {
 
 export type ReapplyResult =
   | { status: 'reapplied'; droppedOpCount: number }
-  /** Nothing was rebased: `remoteForm` now holds changes that the user has not seen. */
-  | { status: 'changedAgain' };
+  /** Nothing was rebased: `remoteForm` holds changes that the user has not reviewed. */
+  | { status: 'changedAgain'; remoteForm: Form };
 
 export interface SavedCopy {
   localId: string;
@@ -101,7 +96,8 @@ export interface FormsService {
   retryOp(localId: string, opId: string): Promise<void>;
   /** Resolves with the number of later ops that were dropped because they depended on `opId`. */
   discardOp(localId: string, opId: string): Promise<number>;
-  reapplyEdits(localId: string): Promise<ReapplyResult>;
+  /** `reviewedForm` is the online version on which the user based the choice. */
+  reapplyEdits(localId: string, reviewedForm: Form): Promise<ReapplyResult>;
   discardEdits(localId: string): Promise<void>;
   /** Creates a form with the displayed content. The original stays in the list. */
   saveAsNewForm(localId: string): Promise<SavedCopy>;

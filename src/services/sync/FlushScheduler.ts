@@ -18,10 +18,15 @@ export class FlushScheduler {
     this.session = session;
   }
 
-  /** Debounced. It does not shorten the wait for a retry. */
+  /** Debounced, except in the background, where timers stop. It never shortens a retry's delay. */
   scheduleFlush(): void {
-    if (!this.isRetryScheduled) {
+    if (this.isRetryScheduled) {
+      return;
+    }
+    if (this.session.dependencies.connectionStore.getState().isForeground) {
       this.startTimer(FLUSH_DEBOUNCE_MS);
+    } else {
+      void this.runFlush();
     }
   }
 

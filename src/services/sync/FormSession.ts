@@ -1,4 +1,5 @@
 import { Mutex } from 'async-mutex';
+import { once } from 'es-toolkit';
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
 import { StorageError } from '../../db/database';
@@ -40,12 +41,12 @@ export class FormSession {
   readonly lock = new Mutex();
   /** Ops for which Undo is on offer. Nothing is sent while there are any. */
   readonly undoableOpIds = new Set<string>();
-  refreshHoldCount = 0;
-  isRefreshDeferred = false;
   isLoaded = false;
   isStopped = false;
 
   private snapshot: OptimisticValue<Snapshot>;
+  private refreshHoldCount = 0;
+  private isRefreshDeferred = false;
   private status = INITIAL_STATUS;
   private readonly loadLock = new Mutex();
   private readonly onSummaryChange: (summary: FormSummary) => void;
@@ -118,6 +119,24 @@ export class FormSession {
   setStatus(changes: Partial<SessionStatus>): void {
     this.status = { ...this.status, ...changes };
     this.publishState();
+  }
+
+  /** The returned function releases the hold, and calls `onRefreshDue` if one was deferred. */
+  holdRefreshes(onRefreshDue: () => void): () => void {
+    this.refreshHoldCount += 1;
+    return once(() => {
+      this.refreshHoldCount -= 1;
+      if (this.refreshHoldCount === 0 && this.isRefreshDeferred) {
+        this.isRefreshDeferred = false;
+        onRefreshDue();
+      }
+    });
+  }
+
+  /** Returns whether refreshes are held. If so, one runs when the last hold is released. */
+  deferRefreshIfHeld(): boolean {
+    this.isRefreshDeferred = this.refreshHoldCount > 0;
+    return this.isRefreshDeferred;
   }
 
   /** For the failure of work that no screen awaits. */

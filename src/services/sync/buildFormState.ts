@@ -43,6 +43,7 @@ export function buildFormState(record: FormRecord, form: Form, status: SessionSt
     baseForm: record.baseForm,
     remoteForm: record.remoteForm,
     pendingOps: record.pendingOps.map((op) => ({ ...op, state: getOpState(op) })),
+    unconfirmedBatches: record.unconfirmedBatches,
     syncState: getSyncState(record),
     syncErrorCode: record.errorCode,
     isSyncing: status.isSyncing,

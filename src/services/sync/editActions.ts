@@ -1,3 +1,4 @@
+import type { Form } from '../../domain/forms/types';
 import { applyPendingOps, type FormRecord } from '../../domain/ops/formRecord';
 import { appendOps, removeOp } from '../../domain/ops/opQueue';
 import { createPendingOp } from '../../domain/ops/repairOps';
@@ -38,7 +39,7 @@ export async function editFormWithUndo(
   return {
     async undoEdit() {
       if (releaseQueue()) {
-        await session.setRecord(removeOps(session.record, opIds));
+        await storeQueue(session, removeOps(session.record, opIds));
       }
     },
     confirmEdit() {
@@ -62,9 +63,23 @@ async function enqueueOps(session: FormSession, newOps: readonly PendingOp[]): P
   }
   const record = appendOps(session.record, newOps, session.undoableOpIds);
   const hasSameBase = record.baseForm === session.record.baseForm;
-  await session.setRecord(
+  await storeQueue(
+    session,
     { ...record, lastEditedAt: Date.now() },
     hasSameBase ? applyPendingOps(session.form, newOps) : undefined,
+  );
+}
+
+/**
+ * Removing a conflict's last op adopts the remote form. That waits for a refresh hold too, or the
+ * next keystroke in an open draft would overwrite a change that the user has not seen.
+ */
+function storeQueue(session: FormSession, record: FormRecord, form?: Form): Promise<void> {
+  const { baseForm } = session.record;
+  const isDeferred = record.baseForm !== baseForm && session.deferRefreshIfHeld();
+  return session.setRecord(
+    isDeferred ? { ...record, baseForm, driveModifiedTime: null } : record,
+    form,
   );
 }
 
@@ -76,5 +91,6 @@ function removeOps(record: FormRecord, opIds: readonly string[]): FormRecord {
 function coalesceLastOp(session: FormSession): Promise<void> {
   const { record, undoableOpIds } = session;
   const shortenedRecord = { ...record, pendingOps: record.pendingOps.slice(0, -1) };
-  return session.setRecord(appendOps(shortenedRecord, record.pendingOps.slice(-1), undoableOpIds));
+  const lastOps = record.pendingOps.slice(-1);
+  return storeQueue(session, appendOps(shortenedRecord, lastOps, undoableOpIds));
 }

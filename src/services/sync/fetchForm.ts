@@ -45,8 +45,7 @@ export async function fetchAndReconcile(
   const { record } = session;
   const isDisplayChange =
     record.pendingOps.length === 0 && !hasSameContent(record.baseForm, fetchedForm);
-  if (isDisplayChange && session.refreshHoldCount > 0) {
-    session.isRefreshDeferred = true;
+  if (isDisplayChange && session.deferRefreshIfHeld()) {
     return;
   }
   const editedAt = file && isDisplayChange ? Date.parse(file.modifiedTime) : 0;

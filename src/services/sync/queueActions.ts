@@ -1,5 +1,5 @@
 import type { Form } from '../../domain/forms/types';
-import { applyBatch, replaceBaseForm } from '../../domain/ops/acknowledgeBatch';
+import { replaceBaseForm } from '../../domain/ops/acknowledgeBatch';
 import { hasSameContent } from '../../domain/ops/formContent';
 import type { PublishState } from '../../domain/ops/formRecord';
 import { removeOp, setOpErrorCode } from '../../domain/ops/opQueue';
@@ -34,29 +34,26 @@ export function discardEdits(session: FormSession): Promise<void> {
 }
 
 /** Offline, it rebases onto the stored remote form; the revision checks catch any later change. */
-export function reapplyEdits(session: FormSession): Promise<ReapplyResult> {
-  const reviewedForm = session.record.remoteForm;
+export function reapplyEdits(session: FormSession, reviewedForm: Form): Promise<ReapplyResult> {
   return session.lock.runExclusive(async () => {
-    if (reviewedForm && session.canReachServer) {
+    if (session.canReachServer) {
       await fetchAndReconcile(session, reviewedForm.formId, null).catch(async (error: unknown) => {
         await storeFetchFailure(session, error);
         throw error;
       });
     }
     const { record } = session;
-    const { baseForm, remoteForm } = record;
+    const { remoteForm } = record;
     if (!remoteForm) {
       return { status: 'reapplied', droppedOpCount: 0 };
     }
     if (
-      !reviewedForm ||
       !hasSameContent(reviewedForm, remoteForm) ||
       mayOverwriteSwappedImage(record.pendingOps, reviewedForm, remoteForm)
     ) {
-      return { status: 'changedAgain' };
+      return { status: 'changedAgain', remoteForm };
     }
-    const sentForms = record.unconfirmedBatches.map((opIds) => applyBatch(record, opIds));
-    const queue = rebaseOps(record.pendingOps, baseForm, remoteForm, sentForms);
+    const queue = rebaseOps(record, remoteForm);
     await session.setRecord(replaceBaseForm(record, remoteForm, queue.pendingOps));
     return { status: 'reapplied', droppedOpCount: queue.droppedOps.length };
   });

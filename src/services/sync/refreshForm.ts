@@ -1,5 +1,3 @@
-import { once } from 'es-toolkit';
-
 import { ApiError } from '../../lib/api/ApiError';
 import { getErrorCode } from '../../lib/getErrorCode';
 import { fetchAndReconcile, fetchFormIfModified, readDriveFile } from './fetchForm';
@@ -17,29 +15,13 @@ export function refreshFormIfModified(session: FormSession): Promise<void> {
   return runRefresh(session, (formId) => fetchFormIfModified(session, formId));
 }
 
-/** The returned function releases the hold, and calls `onRefreshDue` if one was deferred. */
-export function holdRefreshes(session: FormSession, onRefreshDue: () => void): () => void {
-  session.refreshHoldCount += 1;
-  return once(() => {
-    session.refreshHoldCount -= 1;
-    if (session.refreshHoldCount === 0 && session.isRefreshDeferred) {
-      session.isRefreshDeferred = false;
-      onRefreshDue();
-    }
-  });
-}
-
 function runRefresh(
   session: FormSession,
   fetchForm: (formId: string) => Promise<void>,
 ): Promise<void> {
   return session.lock.runExclusive(async () => {
     const { formId } = session.record;
-    if (formId === null) {
-      return;
-    }
-    if (session.refreshHoldCount > 0) {
-      session.isRefreshDeferred = true;
+    if (formId === null || session.deferRefreshIfHeld()) {
       return;
     }
     try {

@@ -1,6 +1,6 @@
-import type { SyncErrorCode } from '../../domain/ops/formRecord';
+import type { AppErrorCode } from '../../domain/errorCodes';
 
-const ACCESS_ERROR_CODES: readonly SyncErrorCode[] = [
+const ACCESS_ERROR_CODES: readonly AppErrorCode[] = [
   'not_found',
   'forbidden',
   'missing_scope',
@@ -16,6 +16,6 @@ export class SyncStoppedError extends Error {
 }
 
 /** Whether the form was deleted or this account may no longer use it. */
-export function isAccessErrorCode(errorCode: SyncErrorCode): boolean {
+export function isAccessErrorCode(errorCode: AppErrorCode): boolean {
   return ACCESS_ERROR_CODES.includes(errorCode);
 }

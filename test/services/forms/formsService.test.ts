@@ -180,6 +180,21 @@ describe('a removed form', () => {
     expect(form.getRemoteForm().info.title).toBe('Field trip');
   });
 
+  it('is not restored by the reply to a batch that was in flight', async () => {
+    const form = await harness.addSyncedForm({ items: buildLetterItems('A') });
+    const deliverReply = harness.delayNextReply('batchUpdate');
+    await form.editLocally(setTitle(ID_A, 'Sent'));
+    const flush = form.syncNow();
+    await flushPromises();
+
+    await harness.forms.removeForm(form.localId);
+    deliverReply();
+    await flush;
+    await harness.restart();
+
+    expect(harness.forms.listStore.getState().summaries).toEqual([]);
+  });
+
   it('can be added again from Drive', async () => {
     const form = await harness.addSyncedForm();
     await harness.forms.removeForm(form.localId);

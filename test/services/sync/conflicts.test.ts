@@ -5,6 +5,7 @@ import {
   ID_A,
   ID_B,
   ID_C,
+  ID_D,
   listOptions,
   listTitles,
   setOptions,
@@ -29,7 +30,7 @@ async function createTitleConflict() {
 }
 
 async function reapplyEdits() {
-  const result = await harness.forms.reapplyEdits(form.localId);
+  const result = await harness.forms.reapplyEdits(form.localId, form.getState().remoteForm!);
   await flushPromises();
   return result;
 }
@@ -92,6 +93,32 @@ describe('detecting a conflict', () => {
     expect(listTitles(form.getRemoteForm())).toEqual(['First', 'B', 'Remote']);
   });
 
+  it('does not treat a value that Google normalized as a conflict if it returned no form', async () => {
+    harness.interceptNextCall('batchUpdate', () => {
+      form.editRemotely(setTitle(ID_A, 'Full name'));
+      return { revisionId: form.getRemoteForm().revisionId };
+    });
+    await form.editLocally(setTitle(ID_A, 'Full  name'));
+    await form.syncNow();
+
+    await form.editLocally(setTitle(ID_C, 'Class'));
+    await form.syncNow();
+
+    expect(listTitles(form.getRemoteForm())).toEqual(['Full name', 'B', 'Class']);
+  });
+
+  it('conflicts again if a draft passes through the original value while refreshes are held', async () => {
+    harness.forms.holdRefreshes(form.localId);
+    await createTitleConflict();
+
+    await form.editLocally(setTitle(ID_A, 'A'));
+    await form.editLocally(setTitle(ID_A, 'Age'));
+    await form.syncNow();
+
+    expect(form.getState().syncState).toBe('conflict');
+    expect(listTitles(form.getRemoteForm())).toEqual(['Remote', 'B', 'C']);
+  });
+
   it('keeps the conflict through a restart', async () => {
     await createTitleConflict();
 
@@ -149,11 +176,23 @@ describe('resolving a conflict', () => {
     expect(options.map(({ value }) => value)).toEqual(['A', 'B', 'D']);
   });
 
+  it('creates an item once if Google normalized it and the reply was lost', async () => {
+    harness.loseNextReply('batchUpdate');
+    await form.editLocally(insertItem({ ...buildLetterItem('D'), title: 'Full  name' }, null));
+    await form.syncNow();
+    form.editRemotely(setTitle(ID_D, 'Full name'));
+    await form.syncNow();
+
+    await reapplyEdits();
+
+    expect(listTitles(form.getRemoteForm())).toEqual(['Full name', 'A', 'B', 'C']);
+  });
+
   it('shows the new changes and sends nothing if the form moved again', async () => {
     await createTitleConflict();
     form.editRemotely(setTitle(ID_A, 'Remote again'));
 
-    expect(await reapplyEdits()).toEqual({ status: 'changedAgain' });
+    expect(await reapplyEdits()).toMatchObject({ status: 'changedAgain' });
     expect(listTitles(form.getState().remoteForm!)).toEqual(['Remote again', 'B', 'C']);
     expect(harness.countCalls('batchUpdate')).toBe(0);
   });

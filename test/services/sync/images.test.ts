@@ -40,6 +40,14 @@ function patchImage(fields: object) {
   }));
 }
 
+async function replaceImageAndLoseReply() {
+  const secondUri = await harness.forms.saveImage(form.localId, 'secondPhoto');
+  await form.editLocally(patchImage({ sourceUri: secondUri }));
+  harness.loseNextReply('batchUpdate');
+  await form.syncNow();
+  await form.syncNow();
+}
+
 describe('image bytes', () => {
   it('go with the attempt after a failure and a restart', async () => {
     harness.failNextCalls('batchUpdate', 'google_unavailable');
@@ -102,6 +110,34 @@ describe('an uploaded image', () => {
     await form.syncNow();
 
     expect(form.getState().syncState).toBe('synced');
+  });
+
+  it('is deleted with no conflict when the reply is lost', async () => {
+    await form.syncNow();
+    harness.loseNextReply('batchUpdate');
+
+    await form.editLocally(deleteItem(ID_E));
+    await form.syncNow();
+    await form.syncNow();
+
+    expect(form.getState().syncState).toBe('synced');
+  });
+
+  it('is replaced with no conflict after a lost reply if a new item shows the commit', async () => {
+    await form.syncNow();
+    await form.editLocally(insertItem(buildLetterItem('C'), ID_B));
+
+    await replaceImageAndLoseReply();
+
+    expect(form.getState().syncState).toBe('synced');
+  });
+
+  it('causes a conflict if nothing shows whether its replacement was committed', async () => {
+    await form.syncNow();
+
+    await replaceImageAndLoseReply();
+
+    expect(form.getState().syncState).toBe('conflict');
   });
 
   it('keeps its picture when the alt text changes', async () => {

@@ -11,7 +11,7 @@ import {
   setTitle,
 } from '../../support/formEdits';
 import type { FormsHarness, SyncedForm } from '../../support/formsHarness';
-import { setUpHarness } from './setUpHarness';
+import { flushPromises, setUpHarness } from './setUpHarness';
 
 let harness: FormsHarness;
 let form: SyncedForm;
@@ -28,6 +28,17 @@ it('sends nothing until an undoable edit is confirmed', async () => {
 
   confirmEdit();
   await jest.advanceTimersByTimeAsync(FLUSH_DEBOUNCE_MS);
+
+  expect(listTitles(form.getRemoteForm())).toEqual(['B', 'C']);
+});
+
+it('sends an edit that is confirmed in the background without the debounce', async () => {
+  const { confirmEdit } = await harness.forms.editFormWithUndo(form.localId, deleteItem(ID_A));
+  harness.connectionStore.setState({ isForeground: false });
+  await flushPromises();
+
+  confirmEdit();
+  await flushPromises();
 
   expect(listTitles(form.getRemoteForm())).toEqual(['B', 'C']);
 });
