@@ -6,6 +6,7 @@ import { StyleSheet, View } from 'react-native';
 import { SPACING } from '../../config/layout';
 import { useFormCount } from '../../hooks/alerts/useFormCount';
 import { useIsCountStale } from '../../hooks/alerts/useIsCountStale';
+import { useHasLargeText } from '../../hooks/useHasLargeText';
 import type { FormSummary } from '../../services/forms/types';
 import { AnimatedCount } from '../AnimatedCount';
 import { GradientCard } from '../GradientCard';
@@ -21,6 +22,7 @@ export function LiveCard({ summary }: { summary: FormSummary }): ReactElement | 
   const { localId, title } = summary;
   const count = useFormCount(localId);
   const isStale = useIsCountStale(count?.checkedAt);
+  const hasLargeText = useHasLargeText();
   if (!count) {
     return null;
   }
@@ -51,7 +53,7 @@ export function LiveCard({ summary }: { summary: FormSummary }): ReactElement | 
             </Text>
             <CountAge checkedAt={count.checkedAt} />
           </View>
-          {!isStale && <ArrivalBars arrivals={count.recentArrivals} />}
+          {!isStale && !hasLargeText && <ArrivalBars arrivals={count.recentArrivals} />}
         </View>
       </GradientCard>
     </Touchable>

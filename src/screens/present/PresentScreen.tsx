@@ -40,14 +40,16 @@ export function PresentScreen(): ReactElement {
   const qrCodeSize = Math.round(
     isLandscape ? Math.min(width * 0.48, height * 0.7) : Math.min(width * 0.82, height * 0.44),
   );
+  const isLargeScreen = qrCodeSize >= LARGE_QR_CODE_SIZE;
 
   const heading = (
     <View style={styles.heading}>
       <Text
         role="heading"
-        variant={qrCodeSize >= LARGE_QR_CODE_SIZE ? 'count' : 'screenTitle'}
+        variant={isLargeScreen ? 'count' : 'screenTitle'}
         color="onGradient"
-        numberOfLines={2}
+        numberOfLines={isLargeScreen ? 4 : 2}
+        maxFontSizeMultiplier={1.2}
         style={styles.centeredText}
       >
         {info.title || t('common.untitledForm')}

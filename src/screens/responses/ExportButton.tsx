@@ -12,6 +12,7 @@ import { useFormCount } from '../../hooks/alerts/useFormCount';
 import { useFormState } from '../../hooks/forms/useFormState';
 import { useAnsweredForm } from '../../hooks/responses/useAnsweredForm';
 import { useAsyncAction } from '../../hooks/useAsyncAction';
+import { useHasLargeText } from '../../hooks/useHasLargeText';
 import { hasMissingResponses, type ResponsesState } from '../../services/responses/responsesState';
 
 export function ExportButton({ state }: { state: ResponsesState }): ReactElement {
@@ -21,6 +22,7 @@ export function ExportButton({ state }: { state: ResponsesState }): ReactElement
   const form = useAnsweredForm();
   const title = useFormState((formState) => formState.form.info.title);
   const total = useFormCount(useFormLocalId())?.total ?? 0;
+  const hasLargeText = useHasLargeText();
   const { responses } = state;
 
   function confirmIncompleteExport(): Promise<boolean> {
@@ -49,7 +51,8 @@ export function ExportButton({ state }: { state: ResponsesState }): ReactElement
       variant="secondary"
       size="medium"
       icon="download-outline"
-      label={t('responses.export.action')}
+      label={t(hasLargeText ? 'responses.export.shortAction' : 'responses.export.action')}
+      accessibilityLabel={t('responses.export.action')}
       isBusy={isExporting}
       isDisabled={responses.length === 0}
       onPress={requestExport}

@@ -5,6 +5,7 @@ import { Icon, type IconName } from '../../../components/Icon';
 import { Text } from '../../../components/Text';
 import type { Tone } from '../../../config/colors';
 import { SPACING } from '../../../config/layout';
+import { useHasLargeText } from '../../../hooks/useHasLargeText';
 import { formatNumber } from '../../../i18n/format';
 import { formatPercent } from '../labels';
 import { HorizontalBar } from './HorizontalBar';
@@ -28,6 +29,7 @@ export function BarRow({
   icon,
   note,
 }: BarRowProps): ReactElement {
+  const hasLargeText = useHasLargeText();
   return (
     <View
       accessible
@@ -35,9 +37,9 @@ export function BarRow({
       aria-label={note ? `${accessibilityLabel}. ${note}` : accessibilityLabel}
       style={styles.row}
     >
-      <View style={styles.texts}>
-        <View style={styles.labelGroup}>
-          <Text numberOfLines={3} style={styles.label}>
+      <View style={[styles.texts, hasLargeText && styles.wrappedTexts]}>
+        <View style={[styles.labelGroup, hasLargeText && styles.fullWidthLabel]}>
+          <Text numberOfLines={6} style={styles.label}>
             {label}
           </Text>
           {icon && <Icon name={icon} size={17} color={tone} />}
@@ -60,7 +62,9 @@ export function BarRow({
 const styles = StyleSheet.create({
   row: { gap: SPACING.xs },
   texts: { flexDirection: 'row', alignItems: 'center', gap: SPACING.sm },
+  wrappedTexts: { flexWrap: 'wrap', justifyContent: 'space-between', rowGap: 0 },
   labelGroup: { flex: 1, flexDirection: 'row', alignItems: 'center', gap: SPACING.xs },
-  label: { flexShrink: 1, fontSize: 14 },
+  fullWidthLabel: { minWidth: '100%' },
+  label: { flexShrink: 1, minWidth: 0, fontSize: 14 },
   count: { minWidth: 30, textAlign: 'right' },
 });
