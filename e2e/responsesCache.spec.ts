@@ -58,6 +58,20 @@ test('opening the screen picks up edited, regraded and deleted responses', async
   expect((await downloadCsv(page)).lines[1]).toMatch(/,3\.5,Student 1,Prophase,Because$/);
 });
 
+test('going back from "See all" repeats no full download', async ({ page, addForm }) => {
+  const form = await addForm();
+  await form.submitAnswers({ [NAME_ID]: 'Guest 1' });
+  await form.openResponses();
+  await getButton(page, 'See all: Name').tap();
+  await expect(page.getByTestId('answer-list-row')).toBeVisible();
+  await page.route(/\/responses$/, (route) => route.abort());
+
+  await getButton(page, 'Back').tap();
+  await form.submitAnswers({ [NAME_ID]: 'Guest 2' });
+
+  await expectTotal(page, 2);
+});
+
 test('an unfinished first download shows progress, and its export asks first', async ({
   page,
   google,
