@@ -45,7 +45,8 @@ export function getField(page: Page, name: string) {
 
 export async function openInspector(page: Page, itemTitle: string) {
   await page.getByText(itemTitle, { exact: true }).first().tap();
-  await expect(getInspector(page)).toBeVisible();
+  // A sheet is visible, and still, while it waits below the viewport for its animation.
+  await expect(getButton(getInspector(page), /^Delete/)).toBeInViewport();
 }
 
 export async function selectType(page: Page, typeName: string) {

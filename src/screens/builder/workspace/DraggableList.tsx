@@ -1,9 +1,8 @@
 import {
   createContext,
   type ReactElement,
-  type Ref,
+  type RefObject,
   useCallback,
-  useDeferredValue,
   useMemo,
   useState,
 } from 'react';
@@ -30,6 +29,7 @@ import {
 } from '../../../config/layout';
 import { playHaptic } from '../../../lib/haptics';
 import { useDragWindow } from './useDragWindow';
+import { useScrollAnchor } from './useScrollAnchor';
 
 export const LONG_PRESS_DELAY_MS = 350;
 const PAN_ACTIVATION_DISTANCE = 10;
@@ -44,9 +44,8 @@ export const ListPanContext = createContext<PanGesture | null>(null);
 interface DraggableListProps extends ReorderableListProps<string> {
   /** The pinch around the list. */
   pinchGesture: PinchGesture;
-  /** Keeps the visible rows still while rows above them change height. */
   shouldAnchorScroll?: boolean;
-  ref?: Ref<FlatList<string>>;
+  ref?: RefObject<FlatList<string> | null>;
 }
 
 /** A virtualized list of item ids whose rows start a drag with `DragHandle`. */
@@ -56,11 +55,14 @@ export function DraggableList({
   ...listProps
 }: DraggableListProps): ReactElement {
   const [isDragging, setIsDragging] = useState(false);
-  const isOrderChanging = useDeferredValue(listProps.data) !== listProps.data;
-  // The list would otherwise follow its anchor row when that row moves or is removed.
-  const isScrollAnchored = shouldAnchorScroll && !isDragging && !isOrderChanging;
   const dragProgress = useSharedValue(0);
-  const dragWindow = useDragWindow(dragProgress);
+  const { scrollOffset, ...dragWindow } = useDragWindow(dragProgress);
+  const scrollAnchor = useScrollAnchor({
+    isEnabled: shouldAnchorScroll && !isDragging,
+    itemIds: listProps.data,
+    listRef: listProps.ref,
+    scrollOffset,
+  });
   const scale = useDerivedValue<AnimatableNumericValue>(
     () => 1 + DRAG_SCALE_INCREASE * dragProgress.get(),
   );
@@ -103,7 +105,7 @@ export function DraggableList({
         onDragStart={handleDragStart}
         onDragEnd={handleDragEnd}
         animationDuration={DRAG_TIMING.duration}
-        maintainVisibleContentPosition={isScrollAnchored ? { minIndexForVisible: 0 } : undefined}
+        maintainVisibleContentPosition={scrollAnchor}
         autoscrollThreshold={AUTOSCROLL_EDGE_FRACTION}
         shouldUpdateActiveItem
         keyboardShouldPersistTaps="handled"

@@ -12,16 +12,19 @@ const BASE_WINDOW_SIZE = 5;
 
 interface DragWindow {
   windowSize: number;
+  scrollOffset: SharedValue<number>;
   onScroll: ScrollHandlerProcessed;
 }
 
 /** Widens the list's render window as a drag scrolls it, so that the dragged row stays mounted. */
 export function useDragWindow(dragProgress: SharedValue<number>): DragWindow {
   const [windowSize, setWindowSize] = useState(BASE_WINDOW_SIZE);
+  const scrollOffset = useSharedValue(0);
   const dragStartOffset = useSharedValue(0);
   const viewportCount = useSharedValue(0);
 
   const onScroll = useAnimatedScrollHandler(({ contentOffset, layoutMeasurement }) => {
+    scrollOffset.set(contentOffset.y);
     if (dragProgress.get() === 0) {
       dragStartOffset.set(contentOffset.y);
     }
@@ -33,5 +36,5 @@ export function useDragWindow(dragProgress: SharedValue<number>): DragWindow {
     }
   });
 
-  return { windowSize, onScroll };
+  return { windowSize, scrollOffset, onScroll };
 }
