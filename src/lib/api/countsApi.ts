@@ -1,8 +1,8 @@
 import type { CountUpdate } from '../../domain/alerts/formCount';
 import type { ReceivedCount } from '../../domain/alerts/registration';
+import type { ApiErrorCode } from '../../domain/errorCodes';
 import type { components } from '../../generated/api';
 import { type ApiClient, getReplyBody, requireSuccess } from './apiClient';
-import type { ApiErrorCode } from './ApiError';
 
 /** What the server knows of one form. */
 export interface CountReport {
