@@ -11,6 +11,7 @@ import { hasGrading } from '../../domain/ops/mapQuestions';
 import type { EditableInfo, EditableSettings } from '../../domain/ops/types';
 import { useEditForm } from '../../hooks/forms/useEditForm';
 import { useForm } from '../../hooks/forms/useForm';
+import { useRefreshHold } from '../../hooks/forms/useRefreshHold';
 import type { SheetControl } from '../../hooks/useSheet';
 import { AutosaveField } from '../AutosaveField';
 import { BottomSheet } from '../BottomSheet';
@@ -33,6 +34,8 @@ function InfoFields(): ReactElement {
   const { showError } = useOverlays();
   const editForm = useEditForm();
   const info = getEditableInfo(useForm());
+  // A draft hides a refreshed value, which the next keystroke would overwrite with no conflict.
+  useRefreshHold();
 
   function saveInfo(changes: Partial<EditableInfo>): void {
     editForm(updateInfo(changes)).catch(showError);

@@ -76,6 +76,17 @@ it('re-renders no other card while a title is typed', async () => {
   expect(new Set(renderedIds)).toEqual(new Set(['00000002']));
 });
 
+it('defers refreshes only while the form’s title can be edited', async () => {
+  const holdRefreshes = jest.spyOn(harness.forms, 'holdRefreshes');
+  await renderBuilder(0);
+  expect(holdRefreshes).not.toHaveBeenCalled();
+
+  fireEvent.press(screen.getByTestId('builder-header'));
+  await screen.findByLabelText('Form title');
+
+  expect(holdRefreshes).toHaveBeenCalledTimes(1);
+});
+
 it('mounts only the first cards of a 300-item form', async () => {
   await renderBuilder(300);
 
