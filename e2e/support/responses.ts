@@ -15,7 +15,7 @@ export const ESSAY_ID = '00000103';
 
 const NAME_ITEM = buildTextItem({ title: 'Name', questionId: NAME_ID });
 
-export const SURVEY_ITEMS = [
+const SURVEY_ITEMS = [
   NAME_ITEM,
   buildChoiceItem({
     title: 'Lunch',
@@ -24,7 +24,7 @@ export const SURVEY_ITEMS = [
   }),
 ];
 
-export const QUIZ_ITEMS = [
+const QUIZ_ITEMS = [
   NAME_ITEM,
   buildChoiceItem({
     title: 'Which phase comes first?',

@@ -60,16 +60,19 @@ it.each([
   });
 });
 
-it('sends an edit that offers Undo when the app goes to the background', async () => {
-  const { connectionStore, forms, getSummary } = await launchApp({ quizPath: 'build' });
-  const formStore = forms.getFormStore(getSummary(QUIZ_TITLE).localId);
+it('ends the offer of Undo and sends the edit when the app goes to the background', async () => {
+  const { connectionStore, google, getSummary } = await launchApp({ quizPath: 'build' });
   await pressLabel('Move “Your full name”');
   await pressText('Move down');
   await screen.findByText('Undo');
 
   await act(async () => connectionStore.setState({ isForeground: false }));
 
-  expect(formStore.getState().isSyncing).toBe(true);
+  expect(screen.queryByText('Undo')).toBeNull();
+  await waitFor(async () => {
+    const { items } = await google.getForm(getSummary(QUIZ_TITLE).formId!);
+    expect(items?.[1].title).toBe('Your full name');
+  });
 });
 
 it('opens Preview once the menu has closed', async () => {

@@ -40,7 +40,7 @@ export class SimulatedNetwork {
     const { google, oracle } = this;
     const isBatch = method === 'batchUpdate';
     const fault = (isBatch ? this.batchFaults : this.otherFaults).shift();
-    const execute = async () => {
+    const runAtServer = async () => {
       google.caller = oracle;
       return executeCall() as object;
     };
@@ -50,12 +50,12 @@ export class SimulatedNetwork {
       case 'lostRequest':
         return failWithTimeout();
       case 'lostReply':
-        void Promise.allSettled([execute()]);
+        void Promise.allSettled([runAtServer()]);
         return failWithTimeout();
       case 'lateRequest':
         // The first retry starts 2 s after the timeout, so this copy often races with it.
         void Promise.allSettled([
-          delay(REQUEST_TIMEOUT_MS + pickInteger(1_500, 4_000)).then(execute),
+          delay(REQUEST_TIMEOUT_MS + pickInteger(1_500, 4_000)).then(runAtServer),
         ]);
         return failWithTimeout();
       case 'unauthorized':
@@ -73,7 +73,7 @@ export class SimulatedNetwork {
         pickBoolean() ? pickInteger(0, 2) : undefined,
       );
     }
-    const reply = await execute().finally(() => this.transmitMessage());
+    const reply = await runAtServer().finally(() => this.transmitMessage());
     if (fault === 'laterForm' && isBatch) {
       await delay(pickInteger(1, 10_000));
       return { ...reply, form: google.getForm(google.formId) };

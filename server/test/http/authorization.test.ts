@@ -20,7 +20,7 @@ const privateOperations = operations.filter(({ isPublic }) => !isPublic);
 
 async function expectEveryRouteToRefuse(client: ApiClient) {
   for (const { name, method, path } of privateOperations) {
-    const reply = await client.send(method, path.replaceAll(/{\w+}/g, randomUUID()));
+    const reply = await client.sendRequest(method, path.replaceAll(/{\w+}/g, randomUUID()));
     expect.soft(reply, name).toMatchObject({ status: 401, body: { code: 'unauthorized' } });
   }
 }
@@ -110,7 +110,7 @@ describe("another user's ids", () => {
     const formOperations = operations.filter(({ path }) => /{formId}|^\/registrations$/.test(path));
     for (const { name, method, path, hasBody } of formOperations) {
       const url = path.replace('{formId}', formId).replace('{permissionId}', permissionId);
-      const reply = await otherUser.send(method, url, hasBody ? body : undefined);
+      const reply = await otherUser.sendRequest(method, url, hasBody ? body : undefined);
       expect.soft(['forbidden', 'not_found'], name).toContain(reply.body.code);
     }
     expect(await readGoogleState()).toEqual(initialState);

@@ -12,7 +12,7 @@ export type ApiClient = ReturnType<typeof createApiClient>;
 export function createApiClient(app: Application['app'], options: ClientOptions = {}) {
   const { token, remoteAddress = '127.0.0.1' } = options;
 
-  async function send(method: string, path: string, body?: unknown) {
+  async function sendRequest(method: string, path: string, body?: unknown) {
     const headers = {
       ...(body !== undefined && { 'content-type': 'application/json' }),
       ...(token && { authorization: `Bearer ${token}` }),
@@ -33,11 +33,11 @@ export function createApiClient(app: Application['app'], options: ClientOptions 
   }
 
   return {
-    send,
-    get: (path: string) => send('GET', path),
-    post: (path: string, body: unknown) => send('POST', path, body),
-    put: (path: string, body: unknown) => send('PUT', path, body),
-    patch: (path: string, body: unknown) => send('PATCH', path, body),
-    delete: (path: string) => send('DELETE', path),
+    sendRequest,
+    get: (path: string) => sendRequest('GET', path),
+    post: (path: string, body: unknown) => sendRequest('POST', path, body),
+    put: (path: string, body: unknown) => sendRequest('PUT', path, body),
+    patch: (path: string, body: unknown) => sendRequest('PATCH', path, body),
+    delete: (path: string) => sendRequest('DELETE', path),
   };
 }

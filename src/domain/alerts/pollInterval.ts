@@ -1,4 +1,4 @@
-export const FAST_POLL_INTERVAL_MS = 2_000;
+const FAST_POLL_INTERVAL_MS = 2_000;
 export const SLOW_POLL_INTERVAL_MS = 15_000;
 
 export interface PollConditions {

@@ -3,11 +3,9 @@ import type { components } from '../../generated/api';
 type Schemas = components['schemas'];
 
 export type Form = Schemas['Form'];
-export type FormInfo = Schemas['Info'];
 export type FormSettings = Schemas['FormSettings'];
 export type Item = Schemas['Item'];
 export type Question = Schemas['Question'];
-export type QuestionGroupItem = Schemas['QuestionGroupItem'];
 export type ChoiceQuestion = Schemas['ChoiceQuestion'];
 export type ChoiceOption = Schemas['Option'];
 export type ScaleQuestion = Schemas['ScaleQuestion'];

@@ -2,15 +2,11 @@ import type { Form, FormSettings, Item } from '../forms/types';
 import { applyFieldChanges, diffFields } from './fieldChanges';
 import { getItemIndex } from './formContent';
 import { removeGrading } from './mapQuestions';
-import type { EditableSettings, FormEdit, Op } from './types';
+import type { EditableSettings, Op } from './types';
 
 /** Items that no op changes keep their object identity. */
 export function applyOps(form: Form, ops: readonly Op[]): Form {
   return ops.reduce(applyOp, form);
-}
-
-export function applyEdit(form: Form, edit: FormEdit): Form {
-  return applyOps(form, edit(form));
 }
 
 export function applyOp(form: Form, op: Op): Form {

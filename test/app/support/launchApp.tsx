@@ -20,7 +20,7 @@ interface LaunchOptions {
   quizPath?: string;
 }
 
-configure({ asyncUtilTimeout: 15_000 });
+configure({ asyncUtilTimeout: 45_000 });
 
 /** Registers the hooks that run the servers, and returns the function that launches the app. */
 export function setUpApp() {

@@ -3,7 +3,6 @@ import { act, fireEvent, screen } from '@testing-library/react-native';
 import { AlertSettingsSection } from '../../../src/components/liveCount/AlertSettingsSection';
 import { AlertToggles } from '../../../src/components/liveCount/AlertToggles';
 import { LiveChip } from '../../../src/components/liveCount/LiveChip';
-import type { AppServices } from '../../../src/services/appServices';
 import { setUpAlerts } from '../../support/alerts/alertsHarness';
 import { renderWithProviders } from '../../support/renderWithProviders';
 
@@ -14,7 +13,7 @@ async function setUpRendering() {
   const session = { requestAccess: jest.fn(async () => true) };
   const services = { connectionStore, session, device: { alerts: dependencies.device } };
   const options = {
-    services: services as unknown as AppServices,
+    services,
     accountServices: { alerts, forms },
   };
   return { ...fixtures, harness, session, options };

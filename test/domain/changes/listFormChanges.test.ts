@@ -1,6 +1,6 @@
 import { listFormChanges } from '../../../src/domain/changes/listFormChanges';
-import { applyEdit } from '../../../src/domain/ops/applyOps';
 import { chainEdits, insertItem, moveItem } from '../../../src/domain/ops/edits';
+import { applyEdit } from '../../support/applyEdit';
 import { buildForm, buildImageItem, buildQuestionItem } from '../../support/formBuilders';
 import {
   buildLetterItem,

@@ -1,5 +1,4 @@
 import { summarizeConflict } from '../../../src/domain/changes/summarizeConflict';
-import { applyEdit } from '../../../src/domain/ops/applyOps';
 import {
   chainEdits,
   deleteItem,
@@ -8,6 +7,7 @@ import {
   updateInfo,
   updateSettings,
 } from '../../../src/domain/ops/edits';
+import { applyEdit } from '../../support/applyEdit';
 import {
   buildChoiceItem,
   buildGridItem,

@@ -1,4 +1,3 @@
-import { applyEdit } from '../../../src/domain/ops/applyOps';
 import {
   deleteItem,
   insertItem,
@@ -7,6 +6,7 @@ import {
   updateItem,
   updateSettings,
 } from '../../../src/domain/ops/edits';
+import { applyEdit } from '../../support/applyEdit';
 import {
   buildChoiceItem,
   buildForm,

@@ -1,8 +1,8 @@
 import type { Form } from '../../../src/domain/forms/types';
-import { applyEdit } from '../../../src/domain/ops/applyOps';
 import { buildBatchRequests } from '../../../src/domain/ops/buildBatchRequests';
 import { rebaseOps } from '../../../src/domain/ops/rebaseOps';
 import type { FormEdit } from '../../../src/domain/ops/types';
+import { applyEdit } from '../../support/applyEdit';
 import { FakeFormsServer } from '../../support/fakeFormsApi';
 import { buildOpQueue } from '../../support/formEdits';
 

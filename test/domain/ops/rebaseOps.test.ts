@@ -1,5 +1,4 @@
 import type { Question } from '../../../src/domain/forms/types';
-import { applyEdit } from '../../../src/domain/ops/applyOps';
 import {
   chainEdits,
   deleteItem,
@@ -8,6 +7,7 @@ import {
   updateInfo,
   updateItem,
 } from '../../../src/domain/ops/edits';
+import { applyEdit } from '../../support/applyEdit';
 import {
   buildChoiceItem,
   buildForm,

@@ -29,7 +29,7 @@ export function createLiveCount(): LiveCount {
     }
   }
 
-  async function end(liveCountId: string): Promise<void> {
+  async function endLiveCount(liveCountId: string): Promise<void> {
     if (runningCounts.delete(liveCountId)) {
       await updateService();
     }
@@ -39,7 +39,7 @@ export function createLiveCount(): LiveCount {
   async function endFinishedCounts(): Promise<void> {
     for (const [liveCountId, { endsAt }] of runningCounts) {
       if (Date.now() >= endsAt || !(await LiveCountNotification.isServiceRunning())) {
-        await end(liveCountId);
+        await endLiveCount(liveCountId);
       }
     }
   }
@@ -63,7 +63,7 @@ export function createLiveCount(): LiveCount {
         await updateService();
       }
     },
-    end,
+    end: endLiveCount,
     async listRunningIds() {
       await endFinishedCounts();
       return [...runningCounts.keys()];

@@ -1,5 +1,5 @@
-import { applyEdit } from '../../../../src/domain/ops/applyOps';
 import type { FormEdit } from '../../../../src/domain/ops/types';
+import { applyEdit } from '../../../support/applyEdit';
 import { buildForm, buildSectionItem, buildTextItem } from '../../../support/formBuilders';
 
 /** `outline` lists item ids. An upper-case id is a page break, and any other a question. */

@@ -4,7 +4,7 @@ import {
   moveItemToIndex,
   moveItemToSection,
 } from '../../../../src/domain/forms/structureEdits/itemStructure';
-import { applyEdit } from '../../../../src/domain/ops/applyOps';
+import { applyEdit } from '../../../support/applyEdit';
 import { buildForm, buildGridItem, buildImageItem } from '../../../support/formBuilders';
 import { applyToOutline } from './formOutline';
 

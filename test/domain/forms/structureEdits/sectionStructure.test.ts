@@ -4,7 +4,7 @@ import {
   mergeSection,
   moveSection,
 } from '../../../../src/domain/forms/structureEdits/sectionStructure';
-import { applyEdit } from '../../../../src/domain/ops/applyOps';
+import { applyEdit } from '../../../support/applyEdit';
 import { buildChoiceItem, buildForm, buildSectionItem } from '../../../support/formBuilders';
 import { applyToOutline, buildFormFromOutline } from './formOutline';
 
