@@ -32,7 +32,7 @@ export function mergeValues(versions: Versions<unknown>, fieldName = ''): unknow
   if (Array.isArray(local) && Array.isArray(remote) && MERGED_LIST_NAMES.includes(fieldName)) {
     const elements = mergeLists(mapVersions(versions, indexElements));
     // Each side may have deleted the other's last option or row, and Google requires one.
-    return elements.length > 0 ? elements : local;
+    return elements.some(hasLabel) ? elements : [...local.filter(hasLabel), ...elements];
   }
   // An option's two branch fields exclude each other, so a branching option is one value.
   if (isRecord(local) && isRecord(remote) && !local.goToAction && !local.goToSectionId) {
@@ -70,6 +70,10 @@ function mergeLists(lists: Versions<Map<unknown, unknown>>): unknown[] {
 /** An element on one side only was either added there or deleted on the other side. */
 function isKept({ bases, local, remote }: Versions<boolean>): boolean {
   return bases.includes(remote) ? local : remote;
+}
+
+function hasLabel(element: unknown): boolean {
+  return isRecord(element) && !element.isOther;
 }
 
 /** A grid row is keyed by `questionId` and an option by `value`, which "Other" does not have. */

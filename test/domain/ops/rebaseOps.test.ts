@@ -182,3 +182,13 @@ describe('branches', () => {
     expect(form.items[0]).toEqual(applyEdit(quiz, branchEdit).items[0]);
   });
 });
+
+it('keeps a labelled option beside "Other" when each side deleted the other’s last one', () => {
+  const { form } = reapplyEdit(
+    quiz,
+    setOptions(ID_B, ['A']),
+    setOptions(ID_B, ['B', { isOther: true }]),
+  );
+
+  expect(listOptions(form.items[0])).toEqual([{ value: 'A' }, { isOther: true }]);
+});
