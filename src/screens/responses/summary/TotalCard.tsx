@@ -5,11 +5,13 @@ import { StyleSheet, View } from 'react-native';
 
 import { AnimatedCount } from '../../../components/AnimatedCount';
 import { GradientCard } from '../../../components/GradientCard';
+import { CountAge } from '../../../components/liveCount/CountAge';
 import { LiveChip } from '../../../components/liveCount/LiveChip';
 import { Text } from '../../../components/Text';
 import { SPACING } from '../../../config/layout';
 import { useFormLocalId } from '../../../context/FormContext';
 import type { ResponseSummary } from '../../../domain/responses/summarizeResponses';
+import { useFormCount } from '../../../hooks/alerts/useFormCount';
 import { useIsTablet } from '../../../hooks/useIsTablet';
 import { TimelineChart } from '../charts/TimelineChart';
 import { formatScore } from '../labels';
@@ -17,30 +19,37 @@ import { formatScore } from '../labels';
 export function TotalCard({ summary }: { summary: ResponseSummary }): ReactElement {
   const { t } = useTranslation();
   const localId = useFormLocalId();
+  const count = useFormCount(localId);
   const isTablet = useIsTablet();
   const { total, scores, timeline } = summary;
   return (
     <GradientCard style={[styles.card, isTablet && styles.wideCard]}>
-      <View style={[styles.figures, isTablet && styles.wideFigures]}>
-        <View accessible testID="responses-total">
-          <AnimatedCount count={total} color="onGradient" />
-          <Text variant="caption" color="onGradientSecondary">
-            {t('common.responseUnit', { count: total })}
-          </Text>
+      <View style={[styles.overview, isTablet && styles.wideColumn]}>
+        <View style={styles.status}>
+          <LiveChip localId={localId} />
+          {/* The time of a count with another total does not apply to these responses. */}
+          {count?.total === total && <CountAge checkedAt={count.checkedAt} />}
         </View>
-        {scores && (
-          <View accessible style={styles.average}>
-            <Text variant="heading" color="onGradient">
-              {formatScore(round(scores.average, 1), scores.maxScore)}
-            </Text>
+        <View style={styles.figures}>
+          <View accessible testID="responses-total">
+            <AnimatedCount count={total} color="onGradient" />
             <Text variant="caption" color="onGradientSecondary">
-              {t('responses.quiz.averageScore')}
+              {t('common.responseUnit', { count: total })}
             </Text>
           </View>
-        )}
-        <LiveChip localId={localId} />
+          {scores && (
+            <View accessible style={styles.average}>
+              <Text variant="heading" color="onGradient">
+                {formatScore(round(scores.average, 1), scores.maxScore)}
+              </Text>
+              <Text variant="caption" color="onGradientSecondary">
+                {t('responses.quiz.averageScore')}
+              </Text>
+            </View>
+          )}
+        </View>
       </View>
-      <View style={isTablet && styles.wideTimeline}>
+      <View style={isTablet && styles.wideColumn}>
         <TimelineChart timeline={timeline} />
       </View>
     </GradientCard>
@@ -49,15 +58,15 @@ export function TotalCard({ summary }: { summary: ResponseSummary }): ReactEleme
 
 const styles = StyleSheet.create({
   card: { gap: SPACING.md },
+  wideCard: { flexDirection: 'row', alignItems: 'center', gap: 2 * SPACING.xl },
+  wideColumn: { flex: 1 },
+  overview: { gap: SPACING.xs },
+  status: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: 10 },
   figures: {
     flexDirection: 'row',
     flexWrap: 'wrap',
-    alignItems: 'flex-start',
-    justifyContent: 'space-between',
-    gap: SPACING.sm,
+    alignItems: 'flex-end',
+    columnGap: SPACING.xxl,
   },
-  wideCard: { flexDirection: 'row', alignItems: 'center', gap: 2 * SPACING.xl },
-  wideFigures: { flex: 1, alignItems: 'center' },
-  wideTimeline: { flex: 1 },
-  average: { alignSelf: 'flex-end', gap: 2 },
+  average: { gap: 2 },
 });
