@@ -5,6 +5,7 @@ import { createElement } from 'react';
 import { App } from '../App';
 import { createServicesLoader } from '../src/services/appServices';
 import { createPreviewServices, SIGN_IN_PATH } from './previewServices';
+import { emulateFontScale } from './standIns/fontScale';
 import { emulateNativeLayout } from './standIns/nativeLayout';
 import { emulatePressCancellation } from './standIns/pressCancellation';
 import { startInOneTab } from './startInOneTab';
@@ -15,6 +16,7 @@ if (window.location.pathname === SIGN_IN_PATH) {
   maybeCompleteAuthSession();
 } else {
   emulateNativeLayout();
+  emulateFontScale();
   installPointerSampling();
   emulatePressCancellation();
   startInOneTab(() => {
