@@ -100,10 +100,13 @@ function isItemEditedByBoth(
   );
 }
 
-/** If no entry is in both lists, the merged one may be empty, and the local one is kept instead. */
+/** If no labelled entry is in both lists, the merge may leave none, and keeps the local ones. */
 function isListEmptiedByMerge(path: string, { local, remote }: Reapply) {
   const listPath = /^.*\/(options|questions)\//.exec(path)?.[0];
-  const listKeys = (facts: Facts) => String(facts.get(`${listPath}order`)).split(',');
+  const listKeys = (facts: Facts) =>
+    String(facts.get(`${listPath}order`))
+      .split(',')
+      .filter((key) => key !== 'other');
   return listPath !== undefined && !listKeys(local).some((key) => listKeys(remote).includes(key));
 }
 
