@@ -8,6 +8,7 @@ import type { Form } from '../src/domain/forms/types';
 import { createForm, getButton, waitUntilSynced } from './support/app';
 import { addItem, chooseMenuEntry, closeSheet, getCard, setBranch } from './support/builder';
 import { test } from './support/fixtures';
+import { getField, waitUntilSelected } from './support/inspector';
 
 const FACTORS_BY_SECTION = { 'Warm-up': [3, 4, 5, 6], Challenge: [7, 8, 9, 11, 12] };
 
@@ -17,7 +18,7 @@ async function addTimesQuestion(page: Page, factor: number) {
   await addItem(page, 'Multiple choice', `7 × ${factor}`);
   for (const [index, value] of [product - 1, product].entries()) {
     await page.keyboard.press('Enter');
-    await expect(page.getByRole('textbox', { name: `Option ${index + 1}` })).toBeFocused();
+    await waitUntilSelected(getField(page, `Option ${index + 1}`));
     await page.keyboard.type(String(value));
   }
   await page.getByRole('tab', { name: 'Quiz' }).tap();
